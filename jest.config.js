@@ -1,0 +1,45 @@
+const aliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@testing/(.*)$': '<rootDir>/testing/$1' };
+
+const shippedAsModules = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  '@shopify/flash-list',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'rules',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/(src|tests)/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/device/'],
+      transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
+      moduleNameMapper: aliases,
+      setupFiles: ['<rootDir>/testing/setup/rules.ts'],
+    },
+    {
+      displayName: 'phone',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/(src|tests)/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      transformIgnorePatterns: [
+        `/node_modules/(?!(${shippedAsModules.join('|')}))`,
+        '/node_modules/@react-native/babel-preset/',
+      ],
+      moduleNameMapper: {
+        ...aliases,
+        '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      },
+      setupFiles: ['<rootDir>/testing/setup/rules.ts'],
+      setupFilesAfterEnv: ['<rootDir>/testing/setup/phone.ts'],
+    },
+  ],
+};
