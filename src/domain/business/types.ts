@@ -1,0 +1,42 @@
+import type { Currency, Decimal, StoredPath } from '@/domain/common/types';
+
+export type CisRate = 20 | 30;
+
+/** Optional text is empty, never null. */
+export interface BusinessProfile {
+  name: string;
+  ownerName: string;
+  address: string;
+  phone: string;
+  email: string;
+  currency: Currency;
+  vatRegistered: boolean;
+  vatNumber: string;
+  defaultTaxRate: Decimal;
+  /** Always false outside GBP. */
+  cisEnabled: boolean;
+  cisRate: CisRate;
+  utr: string;
+  paymentTermsDays: number;
+  bankDetails: string;
+  /** A logo file is never changed or deleted, because issued documents point at it. */
+  logoUri: StoredPath | null;
+}
+
+export interface Numbering {
+  quotePrefix: string;
+  invoicePrefix: string;
+  nextQuoteNo: number;
+  nextInvoiceNo: number;
+}
+
+/** What new documents start with. */
+export interface SavedWording {
+  quoteValidDays: number;
+  quoteTerms: string;
+  invoiceTerms: string;
+  quoteNotes: string;
+  invoiceNotes: string;
+}
+
+export type Business = BusinessProfile & Numbering & SavedWording;

@@ -1,0 +1,21 @@
+/** A rule said no. The message is written for the builder, and `field` names the input it belongs beside. */
+export class Refusal extends Error {
+  constructor(
+    message: string,
+    readonly field?: string,
+  ) {
+    super(message);
+    this.name = 'Refusal';
+  }
+}
+
+/** Throws the reason that a "why can't this be done" rule gave, if it gave one. */
+export function refuseIf(reason: string | null, field?: string): void {
+  if (reason !== null) throw new Refusal(reason, field);
+}
+
+/** A record that an action needs, which may have been deleted since the screen showed it. */
+export function found<T>(record: T | null | undefined, noun: string): T {
+  if (record === null || record === undefined) throw new Refusal(`That ${noun} has been deleted.`);
+  return record;
+}

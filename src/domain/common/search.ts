@@ -1,0 +1,21 @@
+/** Text as it is searched: lower case, with no accents or apostrophes, so "oneill cafe" finds "O’Neill Café". */
+export function searchable(...texts: string[]): string {
+  return texts
+    .join(' ')
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'’‘`]/g, '')
+    .toLowerCase();
+}
+
+// Each word is one SQL condition, so a pasted page must not become thousands of them.
+const MOST_SEARCH_WORDS = 12;
+
+/** A record matches a search when it holds every one of these. */
+export function searchWords(search: string): string[] {
+  return searchable(search).split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
+}
+
+export function matchesSearch(search: string, ...texts: string[]): boolean {
+  const haystack = searchable(...texts);
+  return searchWords(search).every((word) => haystack.includes(word));
+}

@@ -1,0 +1,43 @@
+import type { Day, Id, Instant, Minor, StoredPath } from '@/domain/common/types';
+
+export const CATEGORIES = ['materials', 'fuel', 'tools', 'other'] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+/** An expense is a receipt with no photo. */
+export interface Receipt {
+  id: Id;
+  jobId: Id | null;
+  supplier: string;
+  date: Day;
+  /** As paid, tax included. Positive for a refund too. */
+  totalMinor: Minor;
+  taxMinor: Minor;
+  category: Category;
+  isRefund: boolean;
+  /** Whether the business was registered for tax when this was first saved. */
+  taxReclaimable: boolean;
+  imageUri: StoredPath | null;
+  ocrText: string | null;
+  createdAt: Instant;
+}
+
+/** One line of recognised text with its box, in pixels from the picture's top left. */
+export interface RecognisedLine {
+  text: string;
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** What was read from a receipt. Null leaves the field blank. */
+export interface ReceiptReading {
+  supplier: string | null;
+  date: Day | null;
+  /** Positive for a refund too. */
+  totalMinor: Minor | null;
+  taxMinor: Minor | null;
+  isRefund: boolean;
+  /** Set where the supplier or the goods make it plain, as on a fuel slip. */
+  category: Category | null;
+}
