@@ -1,0 +1,8 @@
+import type { Day, Instant } from '@/domain/common/types';
+
+export interface Clock {
+  now(): Instant;
+  today(): Day;
+  /** Calls back when the app comes to the foreground, and at midnight. Returns a way to stop. */
+  onWake(listener: () => void): () => void;
+}

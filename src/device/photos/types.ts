@@ -1,0 +1,22 @@
+export interface PreparedLogo {
+  uri: string;
+  extension: 'png' | 'jpg';
+}
+
+/** Every address here is temporary. `Files.keep` stores the picture. */
+export interface Photos {
+  /** What is known of the camera permission, without asking. */
+  cameraDenied(): Promise<boolean>;
+  /** Asks for the camera if need be. `uris` is empty when the builder cancels. */
+  take(): Promise<{ denied: boolean; uris: string[] }>;
+  /** Empty when the builder cancels. */
+  choose(howMany: 'one' | 'several'): Promise<string[]>;
+  /** Photos that arrived after Android killed the app behind the camera. */
+  recover(): Promise<string[]>;
+  /** An upright JPEG with no location data, legible at about 300 kB. Throws if it is not a picture. */
+  prepareReceipt(uri: string): Promise<string>;
+  /** Upright, in proportion, small enough to inline in a PDF, and still transparent if it was. */
+  prepareLogo(uri: string): Promise<PreparedLogo>;
+  /** Opens the phone's settings for this app, where a denied permission can be given. */
+  openSettings(): Promise<void>;
+}

@@ -1,0 +1,8 @@
+/** Conveniences whose loss costs nothing. Records never go here. */
+export type SettingKey = 'lastReceiptJob' | 'markUp' | 'exportChoice' | 'lastBackupOn' | 'pendingCapture';
+
+export interface SmallSettings {
+  get(key: SettingKey): Promise<string | null>;
+  /** Null forgets the setting. Never throws, so that it cannot fail an action whose records are saved. */
+  set(key: SettingKey, value: string | null): Promise<void>;
+}
