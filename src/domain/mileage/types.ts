@@ -33,3 +33,15 @@ export interface Trip extends TripDetails {
   /** Two parts when the trip crosses the band, and none while no rate is set. */
   claimParts: ClaimPart[];
 }
+
+/** One position from the phone. */
+export interface Fix {
+  /** Milliseconds since 1970. */
+  time: number;
+  latitude: number;
+  longitude: number;
+  /** Metres. Phones that don't know give null, 0 or -1. */
+  accuracy?: number | null;
+  /** Metres a second. Phones that don't know give null, 0 or -1. */
+  speed?: number | null;
+}
