@@ -1,0 +1,37 @@
+import type { RecognisedLine } from '@/domain/receipts/types';
+
+/** A piece of recognised text, placed by its centre. */
+export interface Box {
+  text: string;
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+// Both are far past any real receipt. They bound the work on a photo of a newspaper.
+const MOST_BOXES = 1_500;
+const LONGEST_TEXT = 160;
+
+const size = (pixels: number): number => (Number.isFinite(pixels) ? Math.max(pixels, 1) : 1);
+const place = (pixels: number): number => (Number.isFinite(pixels) ? pixels : 0);
+
+/** The boxes from top to bottom, whatever order they came in. An overlong page loses its middle. */
+export function boxesOf(lines: readonly RecognisedLine[]): Box[] {
+  const boxes = lines
+    .map(({ text, x, y, width, height }) => ({
+      text: text.slice(0, LONGEST_TEXT).trim(),
+      x: place(x) + size(width) / 2,
+      y: place(y) + size(height) / 2,
+      width: size(width),
+      height: size(height),
+    }))
+    .filter(({ text }) => text !== '')
+    .sort((a, b) => a.y - b.y || a.x - b.x);
+  if (boxes.length <= MOST_BOXES) return boxes;
+  return [...boxes.slice(0, MOST_BOXES / 2), ...boxes.slice(-MOST_BOXES / 2)];
+}
+
+export function median(values: readonly number[]): number {
+  return Float64Array.from(values).sort()[values.length >> 1] ?? 0;
+}
