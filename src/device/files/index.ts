@@ -1,0 +1,111 @@
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { StoredPath } from '@/domain/common/types';
+
+import { joinPath } from './paths';
+import { discard, fileAt, folderAt, moveInto, placeFor } from './phoneStorage';
+import type { ByteReader, ByteWriter, Files, StoredFile } from './types';
+
+/** Fills a file in the cache and then moves it, so that a failure leaves what was at `path` as it was. */
+async function putWhole(path: StoredPath, fill: (draft: File) => Promise<void>): Promise<void> {
+  const draft = new File(Paths.cache, `${randomUUID()}.part`);
+  try {
+    await fill(draft);
+    await moveInto(draft, path);
+  } catch (error) {
+    discard(draft);
+    throw error;
+  }
+}
+
+function writerOf(file: File): ByteWriter {
+  // iOS opens only a file that exists.
+  file.create({ overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  return { write: (chunk) => handle.writeBytes(chunk), close: async () => handle.close() };
+}
+
+function readerOf(file: File, afterClose?: () => void): ByteReader {
+  const handle = file.open(FileMode.ReadOnly);
+  // A handle has one position, so reads take turns.
+  let turn: Promise<unknown> = Promise.resolve();
+  return {
+    size: file.size,
+    read(offset, length) {
+      const bytes = turn.then(() => {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      });
+      turn = bytes.catch(() => undefined);
+      return bytes;
+    },
+    async close() {
+      await turn;
+      handle.close();
+      afterClose?.();
+    },
+  };
+}
+
+function filesUnder(folder: Directory, path: StoredPath): StoredFile[] {
+  return folder.list().flatMap((entry) => {
+    const entryPath = joinPath(path, entry.name);
+    return entry instanceof Directory
+      ? filesUnder(entry, entryPath)
+      : { path: entryPath, size: entry.size, modifiedAt: entry.lastModified ?? 0 };
+  });
+}
+
+function existing(path: StoredPath): File | null {
+  const file = fileAt(path);
+  return file.exists ? file : null;
+}
+
+export const files: Files = {
+  write: (path, content) =>
+    putWhole(path, async (draft) => {
+      // Not `File.write`, which on Android takes a short write to a full disk for success.
+      const writer = writerOf(draft);
+      try {
+        await writer.write(typeof content === 'string' ? new TextEncoder().encode(content) : content);
+      } finally {
+        await writer.close();
+      }
+    }),
+
+  keep: (sourceUri, path) => putWhole(path, (draft) => new File(sourceUri).copy(draft)),
+
+  async move(from, to) {
+    const source = existing(from);
+    // iOS would delete the file at `to` before finding that there is nothing to move.
+    if (!source) throw new Error(`There is no file at ${from}.`);
+    if (from !== to) await moveInto(source, to);
+  },
+
+  remove: async (path) => discard(existing(path) ?? folderAt(path)),
+
+  async list(path) {
+    const folder = folderAt(path);
+    return folder.exists ? filesUnder(folder, path) : [];
+  },
+
+  uriOf: async (path) => existing(path)?.uri ?? null,
+  readBase64: async (path) => existing(path)?.base64() ?? null,
+
+  async openReader(path) {
+    const file = existing(path);
+    return file && readerOf(file);
+  },
+
+  openWriter: async (path) => writerOf(placeFor(path)),
+
+  async pick() {
+    // A copy can be read at any offset, which a file in a cloud drive may not allow.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    if (!assets?.[0]) return null;
+    const copy = new File(assets[0].uri);
+    return readerOf(copy, () => discard(copy));
+  },
+};
