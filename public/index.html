@@ -51,7 +51,7 @@
         height: calc(100% - 16px);
       }
       .sheet::backdrop {
-        background: #0a100c99;
+        background: #000000a6;
       }
       .sheet h1,
       .sheet button {
@@ -68,7 +68,7 @@
         flex: 1 1 auto;
         padding: 0 16px 16px;
         overflow-y: auto;
-        scrollbar-gutter: stable;
+        scrollbar-width: none;
       }
       .sheet .paper {
         overflow: hidden;

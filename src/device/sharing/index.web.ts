@@ -30,7 +30,7 @@ export const sharer: Sharer = {
           () => (button.textContent = 'Copied'),
           () => {
             getSelection()?.selectAllChildren(message);
-            button.textContent = 'Press Ctrl+C';
+            button.textContent = 'Text selected';
           },
         );
       },
