@@ -1,4 +1,4 @@
-import type { Day, Decimal, Id, Minor } from '@/domain/common/types';
+import type { Currency, Day, Decimal, Id, Minor } from '@/domain/common/types';
 
 export const VEHICLES = ['carVan', 'motorcycle', 'bicycle'] as const;
 export type Vehicle = (typeof VEHICLES)[number];
@@ -25,13 +25,41 @@ export interface ClaimPart {
   rate: Decimal;
 }
 
-export interface Trip extends TripDetails {
-  id: Id;
-  /** The order of entry, which orders trips within a day. */
-  entryNo: number;
+export interface Claim {
   claimMinor: Minor;
   /** Two parts when the trip crosses the band, and none while no rate is set. */
   claimParts: ClaimPart[];
+}
+
+export interface Trip extends TripDetails, Claim {
+  id: Id;
+  /** The order of entry, which orders trips within a day. */
+  entryNo: number;
+  /** The currency whose rates gave the claim. Under any other, the claim is left as it is. */
+  pricedIn: Currency;
+}
+
+/** Micrometres, in which a thousandth of a mile and of a kilometre are both whole, so lengths add exactly. */
+export type Length = number;
+
+export interface VehicleRate {
+  /** Whole currency units per mile or kilometre. */
+  rate: Decimal;
+  /** After `limit` miles or kilometres in the year, `rateAfter` applies. */
+  band: { limit: Decimal; rateAfter: Decimal } | null;
+}
+
+export interface Rates {
+  unit: DistanceUnit;
+  /** Null where no rate is set. */
+  vehicles: Record<Vehicle, VehicleRate | null>;
+}
+
+/** All that prices the trips of one tax or calendar year. */
+export interface Tariff extends Rates {
+  currency: Currency;
+  /** Car and van miles from before the app was used. They fill the band and claim nothing. */
+  openingMiles: Decimal;
 }
 
 /** One position from the phone. */
