@@ -16,16 +16,23 @@ const LONGEST_TEXT = 160;
 const size = (pixels: number): number => (Number.isFinite(pixels) ? Math.max(pixels, 1) : 1);
 const place = (pixels: number): number => (Number.isFinite(pixels) ? pixels : 0);
 
+/** A block of several lines shares its box out evenly. */
+function boxesIn({ text, x, y, width, height }: RecognisedLine): Box[] {
+  const texts = text.split('\n', MOST_BOXES);
+  const lineHeight = size(height) / texts.length;
+  return texts.map((line, index) => ({
+    text: line.slice(0, LONGEST_TEXT).normalize('NFKC').slice(0, LONGEST_TEXT).replace(/\s+/g, ' ').trim(),
+    x: place(x) + size(width) / 2,
+    y: place(y) + (index + 0.5) * lineHeight,
+    width: size(width),
+    height: lineHeight,
+  }));
+}
+
 /** The boxes from top to bottom, whatever order they came in. An overlong page loses its middle. */
 export function boxesOf(lines: readonly RecognisedLine[]): Box[] {
   const boxes = lines
-    .map(({ text, x, y, width, height }) => ({
-      text: text.slice(0, LONGEST_TEXT).trim(),
-      x: place(x) + size(width) / 2,
-      y: place(y) + size(height) / 2,
-      width: size(width),
-      height: size(height),
-    }))
+    .flatMap(boxesIn)
     .filter(({ text }) => text !== '')
     .sort((a, b) => a.y - b.y || a.x - b.x);
   if (boxes.length <= MOST_BOXES) return boxes;

@@ -1,17 +1,14 @@
-import { isDay } from '@/domain/common/days';
-import { readAmount } from '@/domain/common/typed';
-import type { Currency, Day, Minor } from '@/domain/common/types';
+import type { Currency, Day } from '@/domain/common/types';
 import type { ReceiptReading, RecognisedLine } from '@/domain/receipts/types';
 
-import { rowsOf, type Row } from './rows';
-
-function amountAfter(label: RegExp, rows: readonly Row[], currency: Currency): Minor | null {
-  const amounts = rows.flatMap(({ text }) => {
-    const reading = readAmount(label.exec(text)?.[1] ?? '', currency);
-    return reading.ok ? [reading.value] : [];
-  });
-  return amounts.length > 0 ? Math.max(...amounts) : null;
-}
+import { categoryOf } from './category';
+import { dateOf } from './date';
+import { figuresOf } from './figures';
+import { isRefund } from './refund';
+import { rowsOf } from './rows';
+import { supplierOf } from './supplier';
+import { taxOf } from './tax';
+import { totalOf } from './total';
 
 /** Reads what it can from recognised text. A field stays null rather than hold a guess. */
 export function readReceipt(
@@ -19,15 +16,15 @@ export function readReceipt(
   { currency, today }: { currency: Currency; today: Day },
 ): ReceiptReading {
   const rows = rowsOf(lines);
-  const days = rows.map(
-    ({ text }) => /\d\d\/\d\d\/\d{4}/.exec(text)?.[0].split('/').reverse().join('-') ?? '',
-  );
+  const figures = figuresOf(rows, currency);
+  const total = totalOf(figures, currency);
+  const supplier = supplierOf(rows, figures, currency);
   return {
-    supplier: rows.find(({ text }) => /^\D{3,}$/.test(text))?.text ?? null,
-    date: days.find((day) => isDay(day) && day <= today) ?? null,
-    totalMinor: amountAfter(/total\D*([\d,]+[.,]\d\d)/i, rows, currency),
-    taxMinor: amountAfter(/^(?:vat|tax)\D*([\d,]+[.,]\d\d)(?!\s*%)/i, rows, currency),
-    isRefund: false,
-    category: null,
+    supplier: supplier?.name ?? null,
+    date: dateOf(rows, currency, today),
+    totalMinor: total,
+    taxMinor: taxOf(figures, total, currency),
+    isRefund: isRefund(rows, figures, total),
+    category: categoryOf(rows, figures, supplier?.category ?? null),
   };
 }

@@ -1,13 +1,19 @@
 import type { RecognisedLine } from '@/domain/receipts/types';
 
 import { boxesOf, type Box } from './boxes';
+import { capitals } from './misread';
 import { letterHeight, slopeOf } from './tilt';
 
 /** One printed row, with its boxes from left to right as they would lie on a straight photo. */
 export interface Row {
   boxes: Box[];
+  /** As recognised, with two spaces between boxes. */
   text: string;
+  /** The same, letter for letter, in plain capitals. */
+  plain: string;
 }
+
+const BETWEEN_BOXES = '  ';
 
 const NEIGHBOURS = 24;
 
@@ -48,6 +54,21 @@ export function rowsOf(lines: readonly RecognisedLine[]): Row[] {
   const slope = slopeOf(boxes);
   return grouped(boxes.map((box) => straightened(box, slope)).sort((a, b) => a.y - b.y)).map((group) => {
     group.sort((a, b) => a.x - b.x);
-    return { boxes: group, text: group.map(({ text }) => text).join(' ') };
+    const text = group.map((box) => box.text).join(BETWEEN_BOXES);
+    return { boxes: group, text, plain: capitals(text) };
   });
+}
+
+/** How far across the page a place in the row's text lies. */
+export function xAt(row: Row, index: number): number {
+  let start = 0;
+  for (const { text, x, width } of row.boxes) {
+    if (index <= start + text.length) return x + width * ((index - start) / text.length - 0.5);
+    start += text.length + BETWEEN_BOXES.length;
+  }
+  return Infinity;
+}
+
+export function nearest<T extends { x: number }>(things: readonly T[], x: number): T | undefined {
+  return [...things].sort((a, b) => Math.abs(a.x - x) - Math.abs(b.x - x))[0];
 }

@@ -1,0 +1,22 @@
+import type { Category } from '@/domain/receipts/types';
+
+import { withRole, type Figure } from './figures';
+import type { Row } from './rows';
+
+const FUEL = /DIESEL|UNLEADED|\bUNL\b|PETROL|\bDERV\b|V-?POWER|\bFUEL\b/;
+// A can or a petrol saw names a fuel too, but only a forecourt has a numbered pump or a price per litre.
+const FORECOURT =
+  /PUMP\W{0,3}(?:NO\W{0,2})?\d\d?\b|\/ ?L(?:TR|ITRE)?\b|\bPPL\b|PER LITRE|\d[.,]\d\d ?L(?:TRS?|ITRES?)?\b/;
+
+/** Set only where it is plain. A filling station also sells sandwiches, and a supermarket also sells diesel. */
+export function categoryOf(
+  rows: readonly Row[],
+  figures: readonly Figure[],
+  usual: Category | null,
+): Category | null {
+  const namesFuel = rows.some(({ plain }) => FUEL.test(plain));
+  const onForecourt = rows.some(({ plain }) => FORECOURT.test(plain));
+  if (usual === 'fuel')
+    return namesFuel || onForecourt || withRole(figures, 'item').length === 0 ? 'fuel' : null;
+  return usual ?? (namesFuel && onForecourt ? 'fuel' : null);
+}

@@ -1,0 +1,88 @@
+import type { Currency } from '@/domain/common/types';
+
+import { amountsIn, rateIn, type Amount } from './amounts';
+import { headingsOver } from './headings';
+import { labelOf, type Label, type Role } from './labels';
+import type { Row } from './rows';
+import { taxColumns } from './taxTable';
+
+/** An amount, with what the receipt says it is. */
+export interface Figure extends Amount, Label {
+  row: number;
+  /** The percentage printed in its row. */
+  rate: number | null;
+  /** Whether it is one of several columns, as in a VAT analysis. */
+  tabled: boolean;
+}
+
+const UNLABELLED: Label = { role: 'item', clarity: 0, meanings: new Set() };
+const MOST_COLUMNS = 8;
+const MOST_TABLE_ROWS = 5;
+const SUMS: readonly Role[] = ['due', 'total', 'subtotal', 'amount'];
+
+/** Each amount takes the words before it. A row that starts with its amount takes the words after. */
+function labelsBeside(amounts: readonly Amount[], { plain }: Row): (Label | null)[] {
+  return amounts.map(({ start, end }, index) => {
+    const before = labelOf(plain.slice(amounts[index - 1]?.end ?? 0, start));
+    return before ?? (index === 0 ? labelOf(plain.slice(end, amounts[1]?.start)) : null);
+  });
+}
+
+/** One label before several amounts belongs to the last, or for a total to the largest. */
+function sharedOut(label: Label, amounts: readonly Amount[]): Label[] {
+  const largest = amounts.reduce((a, b) => (b.minor >= a.minor ? b : a));
+  const owner = SUMS.includes(label.role) ? largest : amounts[amounts.length - 1];
+  return amounts.map((amount) => (amount === owner ? label : { ...label, role: 'aside' }));
+}
+
+function labelsFor(amounts: Amount[], row: Row, heading: Row | undefined, currency: Currency): Label[] {
+  const beside = labelsBeside(amounts, row);
+  const first = beside[0] ?? UNLABELLED;
+  if (beside.slice(1).some((label) => label && label.role !== 'item')) {
+    return beside.map((label) => label ?? UNLABELLED);
+  }
+  const isProduct = first.role === 'item' && beside[0] && !first.meanings.has('rate');
+  const above = heading && !isProduct ? headingsOver(amounts, row, heading) : [];
+  if (amounts.length === 1) return [beside[0] ?? above[0] ?? UNLABELLED];
+
+  const rate = rateIn(row.plain);
+  const words = heading && labelOf(heading.plain)?.meanings;
+  const underTax = words?.has('tax') && !words.has('count') && !words.has('saving');
+  const aboutTax = underTax || first.meanings.has('tax') || (rate !== null && !isProduct);
+  const columns = aboutTax || first.role === 'total' ? taxColumns(amounts, rate, currency) : null;
+  if (columns) {
+    return columns.map((role, index) => {
+      const named = above[index]?.role;
+      return { ...first, clarity: 1, role: role === 'gross' && named && SUMS.includes(named) ? named : role };
+    });
+  }
+  if (above.length > 0 && (underTax || !beside[0])) return above.map((label) => label ?? UNLABELLED);
+  return sharedOut(first, amounts);
+}
+
+/** Every amount on the receipt, from top to bottom, labelled from beside it or from above. */
+export function figuresOf(rows: readonly Row[], currency: Currency): Figure[] {
+  const figures: Figure[] = [];
+  let lastWords = -Infinity;
+  rows.forEach((row, index) => {
+    const amounts = amountsIn(row.plain, currency).slice(-MOST_COLUMNS);
+    if (amounts.length === 0) {
+      if (/[A-Z]{3}/.test(row.plain)) lastWords = index;
+      return;
+    }
+    const tabled = amounts.length > 1;
+    const heading = index - lastWords <= (tabled ? MOST_TABLE_ROWS : 1) ? rows[lastWords] : undefined;
+    const labels = labelsFor(amounts, row, heading, currency);
+    const rate = rateIn(row.plain);
+    amounts.forEach((amount, column) => {
+      const { role, clarity, meanings } = labels[column] ?? UNLABELLED;
+      if (amount.doubtful && role === 'item') return;
+      figures.push({ ...amount, role, clarity, meanings, row: index, rate, tabled });
+    });
+  });
+  return figures;
+}
+
+export function withRole(figures: readonly Figure[], ...roles: Role[]): Figure[] {
+  return figures.filter(({ role }) => roles.includes(role));
+}

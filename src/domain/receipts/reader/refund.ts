@@ -1,0 +1,26 @@
+import type { Minor } from '@/domain/common/types';
+
+import { withRole, type Figure } from './figures';
+import type { Row } from './rows';
+
+// The whole of a box, so that a returns policy is never taken for a title.
+const TITLE =
+  /^(?:CUSTOMER|CASH|CARD|SALES?|VAT|TAX|COPY)?(?:REFUND|CREDITNOTE|RETURN(?=[A-Z]))(?:RECEIPT|VOUCHER|NOTE|SALE|COPY|NO|NUMBER)?[A-Z]{0,3}$/;
+
+/** Whether the money came back: the total says so, or is negative, or stands under a title that does. */
+export function isRefund(rows: readonly Row[], figures: readonly Figure[], total: Minor | null): boolean {
+  const printed = figures.filter(({ minor }) => minor === total);
+  if (printed.some(({ meanings, clarity }) => meanings.has('refund') && clarity > 0.6)) return true;
+
+  // Some tills print every payment with a minus, so only the sums count, and they must all agree.
+  const sums = withRole(printed, 'due', 'total', 'amount', 'subtotal');
+  if (sums.length > 0 && sums.every(({ negative }) => negative)) return true;
+
+  // Goods taken back in part exchange are negative, and leave a positive sum to pay.
+  if (withRole(figures, 'item').some(({ negative }) => negative) && !sums.some(({ negative }) => negative)) {
+    return false;
+  }
+  return rows
+    .slice(0, (sums[0] ?? printed[0])?.row)
+    .some(({ boxes }) => boxes.some(({ text }) => TITLE.test(text.toUpperCase().replace(/[^A-Z]/g, ''))));
+}

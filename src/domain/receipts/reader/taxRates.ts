@@ -1,0 +1,29 @@
+import { followsUkRules } from '@/domain/common/currency';
+import type { Currency, Minor } from '@/domain/common/types';
+
+// Rates only test a printed figure. No tax is ever worked out from one.
+const UK_RATES = [20, 5];
+const HIGHEST_RATE_ANYWHERE = 27;
+
+/** Tills round each line's tax, so the sum can be a little out. */
+const slack = (tax: Minor): number => 1.5 + Math.min(tax * 0.002, 10);
+
+export function fitsRate(tax: Minor, net: Minor, rate: number): boolean {
+  return Math.abs((net * rate) / 100 - tax) <= slack(tax);
+}
+
+/** Whether the tax is that of the net at the printed rate or, with none printed, at a UK rate. */
+export function fitsKnownRate(tax: Minor, net: Minor, printed: number | null, currency: Currency): boolean {
+  const rates = printed !== null ? [printed] : followsUkRules(currency) ? UK_RATES : [];
+  return rates.some((rate) => fitsRate(tax, net, rate));
+}
+
+export function couldBeTaxOn(tax: Minor, net: Minor, currency: Currency): boolean {
+  const highest = followsUkRules(currency) ? Math.max(...UK_RATES) : HIGHEST_RATE_ANYWHERE;
+  return net > 0 && tax <= (net * highest) / 100 + 2 * slack(tax);
+}
+
+/** "20.00" beside VAT may be the rate with its % lost. */
+export function looksLikeRate(minor: Minor, currency: Currency): boolean {
+  return followsUkRules(currency) && UK_RATES.includes(minor / 100);
+}

@@ -1,0 +1,37 @@
+import type { Currency } from '@/domain/common/types';
+
+import type { Amount } from './amounts';
+import type { Role } from './labels';
+import { couldBeTaxOn, fitsKnownRate } from './taxRates';
+
+/**
+ * Tells the columns of a VAT analysis row by their arithmetic, since their order varies and their headings
+ * are often misread. Null where the amounts are not a net and its tax.
+ */
+export function taxColumns(
+  amounts: readonly Amount[],
+  rate: number | null,
+  currency: Currency,
+): Role[] | null {
+  const pairs = amounts
+    .flatMap((net) => amounts.map((tax) => ({ net, tax })))
+    .filter(({ net, tax }) => net !== tax && couldBeTaxOn(tax.minor, net.minor, currency))
+    .map(({ net, tax }) => ({
+      net,
+      tax,
+      gross: amounts.find((other) => other !== net && other.minor === net.minor + tax.minor),
+    }));
+  const found =
+    pairs.find(({ gross, tax }) => gross && tax.minor > 0) ??
+    pairs.find(({ gross }) => gross) ??
+    pairs.find(({ net, tax }) => fitsKnownRate(tax.minor, net.minor, rate, currency));
+  if (found) {
+    const { net, tax, gross } = found;
+    return amounts.map((it) => (it === net ? 'net' : it === tax ? 'tax' : it === gross ? 'gross' : 'aside'));
+  }
+  const inclusive = pairs.find(({ net, tax }) =>
+    fitsKnownRate(tax.minor, net.minor - tax.minor, rate, currency),
+  );
+  if (!inclusive) return null;
+  return amounts.map((it) => (it === inclusive.net ? 'gross' : it === inclusive.tax ? 'tax' : 'aside'));
+}
