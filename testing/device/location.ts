@@ -7,6 +7,7 @@ export class StandInLocator implements Locator {
   answer: LocationAccess = 'precise';
   worksOutOfSight = true;
   running = false;
+  settingsOpened = 0;
   private asked = false;
   private readonly inbox = new FixInbox();
 
@@ -17,6 +18,10 @@ export class StandInLocator implements Locator {
 
   async isRefused() {
     return this.asked && this.answer === 'refused';
+  }
+
+  async openSettings() {
+    this.settingsOpened += 1;
   }
 
   async start() {

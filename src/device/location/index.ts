@@ -1,7 +1,9 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Linking } from 'react-native';
 
 import { fixFrom, FixInbox } from './inbox';
+import { keepScreenOn } from './screen';
 import type { Locator } from './types';
 
 const TASK = 'measure-drive';
@@ -59,6 +61,8 @@ export const locator: Locator = {
     return !granted && !canAskAgain;
   },
 
+  openSettings: () => Linking.openSettings(),
+
   async start() {
     // An error ends a watch on iOS, so a fresh one takes its place each time.
     void unwatch();
@@ -71,11 +75,14 @@ export const locator: Locator = {
       return true;
     } catch {
       // Android refuses this from the background, where updates that were started earlier carry on.
-      return Location.hasStartedLocationUpdatesAsync(TASK);
+      const carriesOn = await Location.hasStartedLocationUpdatesAsync(TASK);
+      keepScreenOn(!carriesOn);
+      return carriesOn;
     }
   },
 
   async stop() {
+    keepScreenOn(false);
     await unwatch();
     if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
   },

@@ -1,6 +1,9 @@
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
 
+import { showSettingsHelp } from '@/device/common/settingsHelp';
+
 import { fixFrom, FixInbox } from './inbox';
+import { keepScreenOn } from './screen';
 import type { Locator } from './types';
 
 const inbox = new FixInbox();
@@ -15,7 +18,10 @@ export const locator: Locator = {
     return (await getForegroundPermissionsAsync()).status === 'denied';
   },
 
+  openSettings: async () => showSettingsHelp(),
+
   async start() {
+    keepScreenOn(true);
     // The browser's own call, since expo-location's does not ask it for high accuracy.
     watchId ??= navigator.geolocation.watchPosition((at) => void inbox.deliver([fixFrom(at)]), null, {
       enableHighAccuracy: true,
@@ -24,6 +30,7 @@ export const locator: Locator = {
   },
 
   async stop() {
+    keepScreenOn(false);
     if (watchId !== null) navigator.geolocation.clearWatch(watchId);
     watchId = null;
   },

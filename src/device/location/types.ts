@@ -11,7 +11,8 @@ export interface Locator {
   requestAccess(): Promise<LocationAccess>;
   /** Whether the builder has said no for good. Asks nothing. */
   isRefused(): Promise<boolean>;
-  /** Starts whichever feeds are not running. Resolves to whether fixes will still come with the app out of sight. */
+  openSettings(): Promise<void>;
+  /** Starts the feeds, and is safe to repeat. Resolves to whether fixes will still come with the app out of sight. */
   start(): Promise<boolean>;
   stop(): Promise<void>;
   /** Sets the one listener, which first gets any fixes that came before it. The same fix may come twice. */

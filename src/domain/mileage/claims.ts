@@ -5,7 +5,7 @@ import { roundHalfUp } from '@/domain/common/money';
 import type { Currency, Day, DayRange, Decimal, Minor } from '@/domain/common/types';
 
 import { distanceIn, type Journey, lengthOf, tripLength, UNIT_LENGTH } from './distance';
-import type { Claim, Length, Tariff, Vehicle } from './types';
+import type { Claim, Length, Place, Tariff, Trip, Vehicle } from './types';
 
 type Priceable = Journey & { vehicle: Vehicle };
 
@@ -43,8 +43,14 @@ export function claimFor(trip: Priceable, tariff: Tariff, before: Length): Claim
   };
 }
 
+/** An edit that leaves the journey as it was keeps the claim, even one made under another currency. */
+export function keepsClaim(saved: Trip, edited: Priceable & { date: Day }): boolean {
+  const sameJourney = saved.date === edited.date && saved.vehicle === edited.vehicle;
+  return saved.claimParts.length > 0 && sameJourney && tripLength(saved) === tripLength(edited);
+}
+
 /** Prices an unbroken run of one year's trips. They fill the band by date, then by order of entry. */
-export function priceTrips<T extends Priceable & { date: Day; entryNo: number }>(
+export function priceTrips<T extends Priceable & Place>(
   trips: readonly T[],
   tariff: Tariff,
   before: Travelled = NOT_TRAVELLED,

@@ -1,4 +1,4 @@
-import type { Currency, Day, Decimal, Id, Minor } from '@/domain/common/types';
+import type { Currency, Day, Decimal, Id, Minor, Month } from '@/domain/common/types';
 
 export const VEHICLES = ['carVan', 'motorcycle', 'bicycle'] as const;
 export type Vehicle = (typeof VEHICLES)[number];
@@ -37,6 +37,20 @@ export interface Trip extends TripDetails, Claim {
   entryNo: number;
   /** The currency whose rates gave the claim. Under any other, the claim is left as it is. */
   pricedIn: Currency;
+}
+
+export interface TripWithJob extends Trip {
+  jobName: string | null;
+}
+
+/** A trip's place in the order in which trips fill the band. */
+export type Place = Pick<Trip, 'date' | 'entryNo'>;
+
+export interface MonthOfTrips {
+  month: Month;
+  trips: number;
+  length: Length;
+  claimMinor: Minor;
 }
 
 /** Micrometres, in which a thousandth of a mile and of a kilometre are both whole, so lengths add exactly. */

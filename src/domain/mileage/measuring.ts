@@ -1,0 +1,32 @@
+import type { Day, Id } from '@/domain/common/types';
+
+import { type Drive, driveMetres, wasInterrupted } from './drive';
+
+interface Started {
+  /** The day on which the drive began. */
+  date: Day;
+  jobId: Id | null;
+}
+
+export interface RunningMeasure extends Started {
+  stage: 'running';
+  drive: Drive;
+  /** Whether fixes keep coming while the screen is locked or another app is in front. */
+  worksOutOfSight: boolean;
+}
+
+/** Waits for the builder to save it as a trip. It holds no position. */
+export interface StoppedMeasure extends Started {
+  stage: 'stopped';
+  metres: number;
+  /** Why `metres` cannot be taken as the trip's distance. */
+  doubt: 'interrupted' | 'noMovement' | null;
+}
+
+export type Measure = RunningMeasure | StoppedMeasure;
+
+export function stopped({ date, jobId, drive }: RunningMeasure, now: number): StoppedMeasure {
+  const metres = driveMetres(drive);
+  const doubt = wasInterrupted(drive, now) ? 'interrupted' : metres === 0 ? 'noMovement' : null;
+  return { stage: 'stopped', date, jobId, metres, doubt };
+}
