@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { StoredPath } from '@/domain/common/types';
 
@@ -8,16 +9,24 @@ import { joinPath } from './paths';
 import { discard, fileAt, folderAt, moveInto, placeFor } from './phoneStorage';
 import type { ByteReader, ByteWriter, Files, StoredFile } from './types';
 
-/** Fills a file in the cache and then moves it, so that a failure leaves what was at `path` as it was. */
-async function putWhole(path: StoredPath, fill: (draft: File) => Promise<void>): Promise<void> {
+/** Does `work` on a new file in the cache, which goes again if the work fails. */
+async function drafted(work: (draft: File) => Promise<void>): Promise<File> {
   const draft = new File(Paths.cache, `${randomUUID()}.part`);
   try {
-    await fill(draft);
-    await moveInto(draft, path);
+    await work(draft);
+    return draft;
   } catch (error) {
     discard(draft);
     throw error;
   }
+}
+
+/** Moves the file in only when it is whole, so that a failure leaves what was at `path` as it was. */
+async function putWhole(path: StoredPath, fill: (draft: File) => Promise<void>): Promise<void> {
+  await drafted(async (draft) => {
+    await fill(draft);
+    await moveInto(draft, path);
+  });
 }
 
 function writerOf(file: File): ByteWriter {
@@ -102,10 +111,14 @@ export const files: Files = {
   openWriter: async (path) => writerOf(placeFor(path)),
 
   async pick() {
-    // A copy can be read at any offset, which a file in a cloud drive may not allow.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    // On Android the picker would make its copy on the main thread, and a large backup would freeze the app.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: Platform.OS === 'ios' });
     if (!assets?.[0]) return null;
-    const copy = new File(assets[0].uri);
+    const { uri } = assets[0];
+    // A copy can be read at any offset, which a file in a cloud drive may not allow.
+    const copy = uri.startsWith('file:')
+      ? new File(uri)
+      : await drafted((draft) => new File(uri).copy(draft));
     return readerOf(copy, () => discard(copy));
   },
 };

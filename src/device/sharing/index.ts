@@ -10,8 +10,6 @@ const MIME_TYPES: Record<string, string> = {
   '.pdf': 'application/pdf',
   '.csv': 'text/csv',
   '.zip': 'application/zip',
-  '.jpg': 'image/jpeg',
-  '.png': 'image/png',
 };
 
 export const sharer: Sharer = {
