@@ -3,6 +3,7 @@ const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 
+const { installPackages } = require('./install');
 const { filesAt, inProject, runExpo } = require('./tools');
 
 const SOURCES = [
@@ -37,6 +38,7 @@ function build() {
   const sources = fingerprint();
   if (fs.existsSync(STAMP) && fs.readFileSync(STAMP, 'utf8') === sources) return;
 
+  installPackages();
   console.error('Building the browser app…');
   runExpo(['export', '--platform', 'web', '--output-dir', 'dist'], { quiet: true });
   for (const file of TESSERACT) {
