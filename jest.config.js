@@ -24,6 +24,7 @@ module.exports = {
       transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
       moduleNameMapper: aliases,
       setupFiles: ['<rootDir>/testing/setup/rules.ts'],
+      setupFilesAfterEnv: ['<rootDir>/testing/setup/scratch.ts'],
     },
     {
       displayName: 'phone',
@@ -39,7 +40,7 @@ module.exports = {
         '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       },
       setupFiles: ['<rootDir>/testing/setup/rules.ts'],
-      setupFilesAfterEnv: ['<rootDir>/testing/setup/phone.ts'],
+      setupFilesAfterEnv: ['<rootDir>/testing/setup/scratch.ts', '<rootDir>/testing/setup/phone.ts'],
     },
   ],
 };

@@ -16,3 +16,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(64),
   };
 });
+
+jest.mock('@/theme/motion', () => ({
+  motion: { ...jest.requireActual('@/theme/motion').motion, overlay: 0, doubleTap: 0 },
+}));
+
+// The screens update as real queries finish, which no act() can wrap. Tests wait for what they expect.
+beforeEach(() => Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));

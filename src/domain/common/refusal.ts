@@ -19,3 +19,20 @@ export function found<T>(record: T | null | undefined, noun: string): T {
   if (record === null || record === undefined) throw new Refusal(`That ${noun} has been deleted.`);
   return record;
 }
+
+/** What the builder is told when something did not happen. */
+export interface Failure {
+  message: string;
+  /** False when no rule said no, and the phone or the app is at fault. */
+  refused: boolean;
+}
+
+export function failureOf(error: unknown): Failure {
+  if (error instanceof Refusal) return { message: error.message, refused: true };
+  console.error(error);
+  return {
+    message:
+      'That did not work, and your records are safe. If the phone is full, free some space. Then try again.',
+    refused: false,
+  };
+}

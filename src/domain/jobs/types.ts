@@ -23,3 +23,9 @@ export interface Job extends JobDetails {
 export interface JobWithClient extends Job {
   clientName: string;
 }
+
+export interface JobFilter {
+  search: string;
+  /** Null is every job that is not archived. */
+  status: JobStatus | null;
+}

@@ -1,0 +1,46 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+
+import { firstOf, holdsWords, upsert, type Database } from '@/data/common/sql';
+import { documents } from '@/data/documents/tables';
+import { jobs } from '@/data/jobs/tables';
+import type { ClientLinks } from '@/domain/clients/rules';
+import type { Client } from '@/domain/clients/types';
+import { searchable } from '@/domain/common/search';
+import type { Id, Page } from '@/domain/common/types';
+
+import { clients } from './tables';
+
+const { searchText: _searchText, ...clientColumns } = getTableColumns(clients);
+
+export class ClientsRepo {
+  constructor(private readonly db: Database) {}
+
+  find(id: Id): Promise<Client | null> {
+    return firstOf(this.db.select(clientColumns).from(clients).where(eq(clients.id, id)));
+  }
+
+  list(search: string, { limit, offset }: Page): Promise<Client[]> {
+    return this.db
+      .select(clientColumns)
+      .from(clients)
+      .where(holdsWords(search, clients.searchText))
+      .orderBy(clients.searchText)
+      .limit(limit)
+      .offset(offset);
+  }
+
+  async linksOf(id: Id): Promise<ClientLinks> {
+    return {
+      jobs: await this.db.$count(jobs, eq(jobs.clientId, id)),
+      documents: await this.db.$count(documents, eq(documents.clientId, id)),
+    };
+  }
+
+  save(client: Client): Promise<void> {
+    return upsert(this.db, clients, { ...client, searchText: searchable(client.name, client.address) });
+  }
+
+  async remove(id: Id): Promise<void> {
+    await this.db.delete(clients).where(eq(clients.id, id));
+  }
+}

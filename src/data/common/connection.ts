@@ -1,0 +1,12 @@
+export type SqlValue = string | number | null;
+
+/** The little that the app needs from SQLite. The phone, the browser and the tests each supply one. */
+export interface Connection {
+  /** Runs statements that take no values. */
+  exec(sql: string): Promise<void>;
+  /** Runs one statement, and gives each row as an array. */
+  query(sql: string, values: SqlValue[]): Promise<SqlValue[][]>;
+  /** Keeps a whole copy of the database beside it. */
+  keepCopy(label: string): Promise<void>;
+  close(): Promise<void>;
+}

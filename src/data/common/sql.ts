@@ -1,0 +1,55 @@
+import { and, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import { searchWords } from '@/domain/common/search';
+import type { DayRange } from '@/domain/common/types';
+
+export type Database = SqliteRemoteDatabase;
+
+type TableWithId = SQLiteTable & { id: SQLiteColumn };
+
+// SQLite takes 32,766 values in a statement. Smaller statements are quicker to build.
+const VALUES_PER_STATEMENT = 2_000;
+
+/** Inserts the record, or replaces the one with its id. Saving twice therefore stores one. */
+export async function upsert<Table extends TableWithId>(
+  db: Database,
+  table: Table,
+  record: Table['$inferInsert'],
+): Promise<void> {
+  await db
+    .insert(table)
+    .values(record)
+    .onConflictDoUpdate({ target: table.id, set: { ...record, id: undefined } });
+}
+
+export async function insertAll<Table extends SQLiteTable>(
+  db: Database,
+  table: Table,
+  records: readonly Table['$inferInsert'][],
+): Promise<void> {
+  const step = Math.floor(VALUES_PER_STATEMENT / Object.keys(getTableColumns(table)).length);
+  for (let from = 0; from < records.length; from += step) {
+    await db.insert(table).values(records.slice(from, from + step));
+  }
+}
+
+export async function firstOf<Row>(rows: PromiseLike<Row[]>): Promise<Row | null> {
+  return (await rows)[0] ?? null;
+}
+
+/** An exact sum of whole numbers, and 0 where there are none. */
+export function total(amount: SQLWrapper): SQL<number> {
+  return sql<number>`coalesce(sum(${amount}), 0)`;
+}
+
+export function within(day: SQLWrapper, { from, to }: DayRange): SQL {
+  return sql`${day} between ${from} and ${to}`;
+}
+
+/** Every word of the search is in one of the columns, which hold `searchable` text. */
+export function holdsWords(search: string, ...columns: SQLWrapper[]): SQL | undefined {
+  const holds = (word: string): SQL[] => columns.map((column) => sql`instr(${column}, ${word}) > 0`);
+  return and(...searchWords(search).map((word) => sql`(${sql.join(holds(word), sql` or `)})`));
+}

@@ -1,0 +1,27 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { flag } from '@/data/common/columns';
+
+export const labourEntries = sqliteTable('labour_entries', {
+  id: text().primaryKey(),
+  jobId: text().notNull(),
+  date: text().notNull(),
+  description: text().notNull(),
+  hours: text().notNull(),
+  rateMinor: integer().notNull(),
+  costMinor: integer().notNull(),
+  chargeable: flag().notNull(),
+  createdAt: text().notNull(),
+});
+
+export const materialEntries = sqliteTable('material_entries', {
+  id: text().primaryKey(),
+  jobId: text().notNull(),
+  date: text().notNull(),
+  description: text().notNull(),
+  qty: text().notNull(),
+  unitCostMinor: integer().notNull(),
+  costMinor: integer().notNull(),
+  receiptId: text(),
+  createdAt: text().notNull(),
+});

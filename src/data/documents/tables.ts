@@ -1,0 +1,64 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { flag } from '@/data/common/columns';
+import type { CisRate } from '@/domain/business/types';
+import type {
+  DocumentStatus,
+  DocumentType,
+  LineKind,
+  Parties,
+  PaymentMethod,
+} from '@/domain/documents/types';
+
+export const documents = sqliteTable('documents', {
+  id: text().primaryKey(),
+  jobId: text().notNull(),
+  clientId: text().notNull(),
+  type: text().$type<DocumentType>().notNull(),
+  number: text(),
+  status: text().$type<DocumentStatus>().notNull(),
+  issueDate: text().notNull(),
+  workDate: text(),
+  dueDate: text().notNull(),
+  vatRegistered: flag().notNull(),
+  taxRate: text().notNull(),
+  cisRate: integer().$type<CisRate>(),
+  reverseCharge: flag().notNull(),
+  subtotalMinor: integer().notNull(),
+  taxMinor: integer().notNull(),
+  reverseChargeMinor: integer().notNull(),
+  cisMinor: integer().notNull(),
+  totalMinor: integer().notNull(),
+  paidMinor: integer().notNull(),
+  settledOn: text(),
+  sourceQuoteId: text(),
+  correctsId: text(),
+  createdAt: text().notNull(),
+  notes: text().notNull(),
+  terms: text().notNull(),
+  frozen: text({ mode: 'json' }).$type<Parties>(),
+});
+
+export const lineItems = sqliteTable('line_items', {
+  id: text().primaryKey(),
+  documentId: text().notNull(),
+  description: text().notNull(),
+  qty: text().notNull(),
+  unit: text().notNull(),
+  unitPriceMinor: integer().notNull(),
+  amountMinor: integer().notNull(),
+  kind: text().$type<LineKind>().notNull(),
+  taxable: flag().notNull(),
+  sort: integer().notNull(),
+  labourEntryId: text(),
+  materialEntryId: text(),
+});
+
+export const payments = sqliteTable('payments', {
+  id: text().primaryKey(),
+  documentId: text().notNull(),
+  date: text().notNull(),
+  amountMinor: integer().notNull(),
+  method: text().$type<PaymentMethod>().notNull(),
+  createdAt: text().notNull(),
+});

@@ -1,0 +1,47 @@
+import { and, desc, eq, getTableColumns, ne } from 'drizzle-orm';
+
+import { clients } from '@/data/clients/tables';
+import { firstOf, holdsWords, upsert, type Database } from '@/data/common/sql';
+import { searchable } from '@/domain/common/search';
+import type { Id, Page } from '@/domain/common/types';
+import type { Job, JobFilter, JobWithClient } from '@/domain/jobs/types';
+
+import { jobs } from './tables';
+
+const { searchText: _searchText, ...jobColumns } = getTableColumns(jobs);
+const withClient = { ...jobColumns, clientName: clients.name };
+
+export class JobsRepo {
+  constructor(private readonly db: Database) {}
+
+  find(id: Id): Promise<JobWithClient | null> {
+    return firstOf(
+      this.db
+        .select(withClient)
+        .from(jobs)
+        .innerJoin(clients, eq(clients.id, jobs.clientId))
+        .where(eq(jobs.id, id)),
+    );
+  }
+
+  /** Newest first. */
+  list({ search, status }: JobFilter, { limit, offset }: Page): Promise<JobWithClient[]> {
+    return this.db
+      .select(withClient)
+      .from(jobs)
+      .innerJoin(clients, eq(clients.id, jobs.clientId))
+      .where(
+        and(
+          status === null ? ne(jobs.status, 'archived') : eq(jobs.status, status),
+          holdsWords(search, jobs.searchText, clients.searchText),
+        ),
+      )
+      .orderBy(desc(jobs.createdAt))
+      .limit(limit)
+      .offset(offset);
+  }
+
+  save(job: Job): Promise<void> {
+    return upsert(this.db, jobs, { ...job, searchText: searchable(job.name, job.siteAddress) });
+  }
+}

@@ -1,0 +1,35 @@
+import type { Connection } from '@/data/common/connection';
+import { inTransaction } from '@/data/common/transaction';
+import { Refusal } from '@/domain/common/refusal';
+
+import { FORMAT_1 } from './format1';
+
+/** Append only. The database's format is the number of these that it has had. */
+export const MIGRATIONS: readonly string[] = [FORMAT_1];
+
+// A saved record must survive a flat battery, so every commit reaches the disk.
+const SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -32000;
+`;
+
+export async function migrate(connection: Connection, migrations = MIGRATIONS): Promise<void> {
+  const [found] = await connection.query(
+    'SELECT user_version, (SELECT count(*) FROM sqlite_schema) FROM pragma_user_version',
+    [],
+  );
+  const format = Number(found?.[0]);
+  if (format > migrations.length) {
+    throw new Refusal('Your records were saved by a newer version of this app. Update the app to open them.');
+  }
+  if (format === 0 && Number(found?.[1]) > 0) throw new Error('The database belongs to another program.');
+
+  await connection.exec(SETTINGS);
+  if (format === migrations.length) return;
+  if (format > 0) await connection.keepCopy(`format-${format}`);
+  await inTransaction(connection, () =>
+    connection.exec(`${migrations.slice(format).join('\n')}\nPRAGMA user_version = ${migrations.length};`),
+  );
+}

@@ -1,0 +1,5 @@
+import type { Database } from '@/data/common/sql';
+
+export class TripsRepo {
+  constructor(private readonly db: Database) {}
+}

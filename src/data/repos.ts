@@ -1,0 +1,33 @@
+import { backupRepos, type BackupRepos } from './backup';
+import { BusinessRepo } from './business/BusinessRepo';
+import { ClientsRepo } from './clients/ClientsRepo';
+import type { Database } from './common/sql';
+import { costingRepos, type CostingRepos } from './costing';
+import { documentRepos, type DocumentRepos } from './documents';
+import { exportRepos, type ExportRepos } from './exports';
+import { JobsRepo } from './jobs/JobsRepo';
+import { mileageRepos, type MileageRepos } from './mileage';
+import { overviewRepos, type OverviewRepos } from './overview';
+import { receiptRepos, type ReceiptRepos } from './receipts';
+
+export interface Repos
+  extends BackupRepos, CostingRepos, DocumentRepos, ExportRepos, MileageRepos, OverviewRepos, ReceiptRepos {
+  business: BusinessRepo;
+  clients: ClientsRepo;
+  jobs: JobsRepo;
+}
+
+export function createRepos(db: Database): Repos {
+  return {
+    business: new BusinessRepo(db),
+    clients: new ClientsRepo(db),
+    jobs: new JobsRepo(db),
+    ...backupRepos(db),
+    ...costingRepos(db),
+    ...documentRepos(db),
+    ...exportRepos(db),
+    ...mileageRepos(db),
+    ...overviewRepos(db),
+    ...receiptRepos(db),
+  };
+}

@@ -1,0 +1,23 @@
+import { randomUUID } from 'expo-crypto';
+
+import { clock } from './clock';
+import { files } from './files';
+import { locator } from './location';
+import { photos } from './photos';
+import { printer } from './printing';
+import { recogniser } from './recognition';
+import { settings } from './settings';
+import { sharer } from './sharing';
+import type { Device } from './types';
+
+export const device: Device = {
+  clock,
+  files,
+  locator,
+  photos,
+  printer,
+  recogniser,
+  settings,
+  sharer,
+  newId: randomUUID,
+};

@@ -1,0 +1,79 @@
+import { followsUkRules } from '@/domain/common/currency';
+import type { Currency, Decimal } from '@/domain/common/types';
+
+import type { Business, BusinessProfile } from './types';
+
+export const MAX_DOCUMENT_NO = 999_999_999;
+export const MAX_PREFIX_LENGTH = 20;
+export const MAX_TERMS_DAYS = 365;
+
+export function startingTaxRate(currency: Currency): Decimal {
+  return followsUkRules(currency) ? '20' : '0';
+}
+
+export const NEW_BUSINESS: Business = {
+  name: '',
+  ownerName: '',
+  address: '',
+  phone: '',
+  email: '',
+  currency: 'GBP',
+  vatRegistered: false,
+  vatNumber: '',
+  defaultTaxRate: startingTaxRate('GBP'),
+  cisEnabled: false,
+  cisRate: 20,
+  utr: '',
+  paymentTermsDays: 14,
+  bankDetails: '',
+  logoUri: null,
+  quotePrefix: 'Q-',
+  invoicePrefix: 'INV-',
+  nextQuoteNo: 1,
+  nextInvoiceNo: 1,
+  quoteValidDays: 30,
+  quoteTerms: '',
+  invoiceTerms: '',
+  quoteNotes: '',
+  invoiceNotes: '',
+};
+
+/** CIS exists only in the UK. */
+export function withLocalRules<Profile extends BusinessProfile>(profile: Profile): Profile {
+  return { ...profile, cisEnabled: profile.cisEnabled && followsUkRules(profile.currency) };
+}
+
+/** A business's own details, without its counters and saved wording. */
+export function profileOf(business: Business): BusinessProfile {
+  const {
+    quotePrefix,
+    invoicePrefix,
+    nextQuoteNo,
+    nextInvoiceNo,
+    quoteValidDays,
+    quoteTerms,
+    invoiceTerms,
+    quoteNotes,
+    invoiceNotes,
+    ...profile
+  } = business;
+  return profile;
+}
+
+export function documentNumber(prefix: string, counter: number): string {
+  return prefix + String(counter).padStart(4, '0');
+}
+
+export function whyCounterCannotChange(from: number, to: number): string | null {
+  return to < from ? `Use ${from} or higher. Numbers never go back, so none is used twice.` : null;
+}
+
+/** 9 digits, or 12 for a branch, after an optional GB or XI. */
+export function isUkVatNumber(text: string): boolean {
+  return /^(GB|XI)?(\d{9}|\d{12})$/i.test(text.replace(/[\s.-]/g, ''));
+}
+
+/** 10 digits. HMRC's letters sometimes add a K. */
+export function isUtr(text: string): boolean {
+  return /^\d{10}K?$/i.test(text.replace(/[\s-]/g, ''));
+}

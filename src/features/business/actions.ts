@@ -1,0 +1,44 @@
+import { NEW_BUSINESS, whyCounterCannotChange, withLocalRules } from '@/domain/business/rules';
+import type { BusinessProfile, Numbering, SavedWording } from '@/domain/business/types';
+import { Refusal, refuseIf } from '@/domain/common/refusal';
+import type { StoredPath } from '@/domain/common/types';
+import type { Services } from '@/store/services';
+
+export function saveProfile({ records }: Services, profile: BusinessProfile): Promise<void> {
+  return records.write(async ({ business }) => {
+    const saved = await business.find();
+    if (saved && saved.currency !== profile.currency && (await business.hasRecords())) {
+      throw new Refusal(
+        'You have records in this currency. Use Currency in Settings to change it.',
+        'currency',
+      );
+    }
+    await business.save(withLocalRules({ ...(saved ?? NEW_BUSINESS), ...profile }));
+  });
+}
+
+export function saveNumbering({ records }: Services, numbering: Numbering): Promise<void> {
+  return records.write(async ({ business }) => {
+    const saved = await business.get();
+    for (const counter of ['nextQuoteNo', 'nextInvoiceNo'] as const) {
+      refuseIf(whyCounterCannotChange(saved[counter], numbering[counter]), counter);
+    }
+    await business.update(numbering);
+  });
+}
+
+export function saveWording({ records }: Services, wording: SavedWording): Promise<void> {
+  return records.write(({ business }) => business.update(wording));
+}
+
+/** Stores a picture from the library under a new name. Null when the builder cancels. */
+export async function chooseLogo({ photos, files, newId }: Services): Promise<StoredPath | null> {
+  const [picked] = await photos.choose('one');
+  if (picked === undefined) return null;
+  const logo = await photos.prepareLogo(picked).catch(() => {
+    throw new Refusal('That picture could not be opened. Try a JPEG or PNG.');
+  });
+  const path = `logos/${newId()}.${logo.extension}`;
+  await files.keep(logo.uri, path);
+  return path;
+}

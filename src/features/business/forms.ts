@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import {
+  isUkVatNumber,
+  isUtr,
+  MAX_DOCUMENT_NO,
+  MAX_PREFIX_LENGTH,
+  MAX_TERMS_DAYS,
+  profileOf,
+} from '@/domain/business/rules';
+import type { Business, BusinessProfile, Numbering, SavedWording } from '@/domain/business/types';
+import { followsUkRules, isCurrency } from '@/domain/common/currency';
+import { readPercent, readWhole } from '@/domain/common/typed';
+import { email, optionalText, phone, requiredText, typed, type AsTyped } from '@/features/common/fields';
+
+export type ProfileForm = AsTyped<BusinessProfile, 'paymentTermsDays'>;
+export type NumberingForm = AsTyped<Numbering, 'nextQuoteNo' | 'nextInvoiceNo'>;
+export type WordingForm = AsTyped<SavedWording, 'quoteValidDays'>;
+
+const termDays = typed((text) => readWhole(text, 0, MAX_TERMS_DAYS));
+const counter = typed((text) => readWhole(text, 1, MAX_DOCUMENT_NO));
+
+/** An input that is hidden is not checked, as its message could not be seen. */
+export function profileSchema({
+  currency,
+  vatRegistered,
+  cisEnabled,
+}: ProfileForm): z.ZodType<BusinessProfile, ProfileForm> {
+  const inUk = followsUkRules(currency);
+  return z.object({
+    name: requiredText('Enter your business name.'),
+    ownerName: optionalText(),
+    address: optionalText(),
+    phone: phone(),
+    email: email(),
+    currency: z.string().refine(isCurrency, 'Choose a currency.'),
+    vatRegistered: z.boolean(),
+    vatNumber: optionalText().refine(
+      (text) => !(inUk && vatRegistered) || isUkVatNumber(text),
+      'Enter the 9 digits of your VAT number, like GB 123 4567 89.',
+    ),
+    defaultTaxRate: typed(readPercent),
+    cisEnabled: z.boolean(),
+    cisRate: z.literal([20, 30]),
+    utr: optionalText().refine(
+      (text) => !(inUk && cisEnabled) || text === '' || isUtr(text),
+      'A UTR has 10 digits.',
+    ),
+    paymentTermsDays: termDays,
+    bankDetails: optionalText(),
+    logoUri: z.string().nullable(),
+  });
+}
+
+export function profileForm(business: Business): ProfileForm {
+  return { ...profileOf(business), paymentTermsDays: String(business.paymentTermsDays) };
+}
+
+export const numberingSchema: z.ZodType<Numbering, NumberingForm> = z.object({
+  quotePrefix: optionalText(MAX_PREFIX_LENGTH),
+  invoicePrefix: optionalText(MAX_PREFIX_LENGTH),
+  nextQuoteNo: counter,
+  nextInvoiceNo: counter,
+});
+
+export function numberingForm({
+  quotePrefix,
+  invoicePrefix,
+  nextQuoteNo,
+  nextInvoiceNo,
+}: Numbering): NumberingForm {
+  return {
+    quotePrefix,
+    invoicePrefix,
+    nextQuoteNo: String(nextQuoteNo),
+    nextInvoiceNo: String(nextInvoiceNo),
+  };
+}
+
+export const wordingSchema: z.ZodType<SavedWording, WordingForm> = z.object({
+  quoteValidDays: termDays,
+  quoteTerms: optionalText(),
+  invoiceTerms: optionalText(),
+  quoteNotes: optionalText(),
+  invoiceNotes: optionalText(),
+});
+
+export function wordingForm(wording: SavedWording): WordingForm {
+  return { ...wording, quoteValidDays: String(wording.quoteValidDays) };
+}

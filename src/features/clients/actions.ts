@@ -1,0 +1,30 @@
+import { whyClientCannotBeDeleted } from '@/domain/clients/rules';
+import type { ClientDetails } from '@/domain/clients/types';
+import { refuseIf } from '@/domain/common/refusal';
+import type { Id } from '@/domain/common/types';
+import type { Services } from '@/store/services';
+
+export function saveClient({ records, clock }: Services, id: Id, details: ClientDetails): Promise<void> {
+  return records.write(async ({ clients }) => {
+    const saved = await clients.find(id);
+    await clients.save({
+      id,
+      deductsCis: null,
+      reverseCharge: false,
+      createdAt: clock.now(),
+      ...saved,
+      ...details,
+    });
+  });
+}
+
+export function whyKeepClient({ records }: Services, id: Id): Promise<string | null> {
+  return records.read(async ({ clients }) => whyClientCannotBeDeleted(await clients.linksOf(id)));
+}
+
+export function deleteClient({ records }: Services, id: Id): Promise<void> {
+  return records.write(async ({ clients }) => {
+    refuseIf(whyClientCannotBeDeleted(await clients.linksOf(id)));
+    await clients.remove(id);
+  });
+}

@@ -1,0 +1,16 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+
+import type { StoredPath } from '@/domain/common/types';
+import { api, reading } from '@/store/api';
+
+const { useFileUriQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    fileUri: build.query(reading(({ files }, path: StoredPath) => files.uriOf(path))),
+  }),
+});
+
+/** The address of a stored picture: undefined while it is looked up, and null when there is none. */
+export function useFileUri(path: StoredPath | null): string | null | undefined {
+  const { currentData, isError } = useFileUriQuery(path ?? skipToken);
+  return path === null || isError ? null : currentData;
+}

@@ -1,0 +1,76 @@
+import type { Connection } from '@/data/common/connection';
+import type { Database } from '@/data/common/sql';
+import { databaseOn, openRecords, type Records } from '@/data/records';
+import { NEW_BUSINESS } from '@/domain/business/rules';
+import type { Business } from '@/domain/business/types';
+import type { ClientDetails } from '@/domain/clients/types';
+import type { JobDetails } from '@/domain/jobs/types';
+import { saveClient } from '@/features/clients/actions';
+import { saveJob } from '@/features/jobs/actions';
+import type { Services } from '@/store/services';
+
+import { standInDevice, type StandInDevice } from './device';
+import { connectTo } from './sqlite';
+
+export interface TestServices extends StandInDevice {
+  records: Records;
+  /** For a test that reads or arranges rows directly. */
+  db: Database;
+  connection: Connection;
+}
+
+interface Options {
+  today?: string;
+  /** In memory unless given. */
+  connection?: Connection;
+  folder?: string;
+}
+
+/** A fresh install: the app's own repositories on real SQLite, and a stand-in phone. */
+export async function freshServices({
+  today,
+  connection = connectTo(),
+  folder,
+}: Options = {}): Promise<TestServices> {
+  const records = await openRecords(connection);
+  return { ...standInDevice(today, folder), records, connection, db: databaseOn(connection) };
+}
+
+export const VAT_REGISTERED = { vatRegistered: true, vatNumber: 'GB 123 4567 89' };
+
+/** An install whose first run is finished. */
+export async function servicesFor(
+  business: Partial<Business> = {},
+  options?: Options,
+): Promise<TestServices> {
+  const services = await freshServices(options);
+  await services.records.write((repos) =>
+    repos.business.save({
+      ...NEW_BUSINESS,
+      name: 'Example Building',
+      address: '1 Yard Lane\nLeeds LS1 1AA',
+      bankDetails: 'Sort code 00-00-00\nAccount 12345678',
+      ...business,
+    }),
+  );
+  return services;
+}
+
+export async function addClient(services: Services, details: Partial<ClientDetails> = {}): Promise<string> {
+  const id = services.newId();
+  await saveClient(services, id, { name: 'Example Client', email: '', phone: '', address: '', ...details });
+  return id;
+}
+
+/** Adds a client too, unless one is given. */
+export async function addJob(services: Services, details: Partial<JobDetails> = {}): Promise<string> {
+  const id = services.newId();
+  await saveJob(services, id, {
+    name: 'Kitchen extension',
+    siteAddress: '2 Site Road, Leeds',
+    startDate: services.clock.today(),
+    ...details,
+    clientId: details.clientId ?? (await addClient(services)),
+  });
+  return id;
+}

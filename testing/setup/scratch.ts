@@ -1,0 +1,3 @@
+import { removeScratchFolders } from '@testing/scratch';
+
+afterAll(removeScratchFolders);
