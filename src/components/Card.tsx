@@ -1,0 +1,78 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { radius, shadow, space } from '@/theme/metrics';
+import { themedStyles } from '@/theme/usePalette';
+
+import { Column, Fill, Inline } from './Layout';
+import { Text } from './Text';
+
+export function Card({ style, ...rest }: ViewProps): ReactElement {
+  const styles = useStyles();
+  return <View {...rest} style={[styles.surface, styles.padded, style]} />;
+}
+
+/** Rows on one card, with a hairline between them. */
+export function Group({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.surface, styles.clipped]}>
+      {Children.toArray(children).map((child, at) => (
+        <Fragment key={isValidElement(child) ? child.key : at}>
+          {at > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+interface HeadingProps {
+  title: string;
+  /** A total, shown at the end. */
+  amount?: string;
+  /** A plain button, shown at the end. */
+  action?: ReactNode;
+}
+
+export function SectionHeading({ title, amount, action }: HeadingProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Inline style={styles.heading}>
+      <Fill>
+        <Text variant="section" tone="quiet" role="heading" aria-level={2}>
+          {title}
+        </Text>
+      </Fill>
+      {amount !== undefined && (
+        <Text variant="label" tone="quiet" figures>
+          {amount}
+        </Text>
+      )}
+      {action}
+    </Inline>
+  );
+}
+
+export function Section({ children, ...heading }: HeadingProps & { children: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm">
+      <SectionHeading {...heading} />
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  surface: {
+    backgroundColor: palette.card,
+    borderColor: palette.hairline,
+    borderWidth: 1,
+    borderRadius: radius.card,
+    boxShadow: shadow.resting,
+  },
+  padded: { padding: space.md, gap: space.sm },
+  clipped: { overflow: 'hidden' },
+  heading: { paddingHorizontal: space.xs },
+}));

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { radius, size, space } from '@/theme/metrics';
+import { themedStyles } from '@/theme/usePalette';
+
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+export function optionsFrom<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}
+
+interface ChipProps {
+  label: string;
+  selected?: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'button';
+}
+
+export function Chip({ label, selected = false, onPress, role = 'button' }: ChipProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role={role}
+      aria-checked={role === 'radio' ? selected : undefined}
+      repeatable
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        <Text variant="label" tone={selected ? 'primary' : 'quiet'} numberOfLines={1}>
+          {label}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
+interface ChipsProps<Value> {
+  /** The group's name for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Keeps to one line that runs to the screen's edges, as above a list. Otherwise they wrap. */
+  scrolls?: boolean;
+}
+
+/** One choice from a few. */
+export function Chips<Value>({ label, options, value, onChange, scrolls }: ChipsProps<Value>): ReactElement {
+  const styles = useStyles();
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={[styles.group, scrolls ? styles.inset : styles.wraps]}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (!scrolls) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bleed}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  group: { flexDirection: 'row', columnGap: space.sm },
+  wraps: { flexWrap: 'wrap' },
+  inset: { paddingHorizontal: size.gutter },
+  bleed: { marginHorizontal: -size.gutter, flexGrow: 0 },
+  target: { minHeight: size.touch, minWidth: size.touch, maxWidth: 280, justifyContent: 'center' },
+  chip: {
+    alignItems: 'center',
+    paddingHorizontal: space.md - 2,
+    paddingVertical: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  selected: { borderColor: palette.primary, backgroundColor: palette.tint },
+}));

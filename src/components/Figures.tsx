@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, space } from '@/theme/metrics';
+import { tintFor, type Tone } from '@/theme/palette';
+import { usePalette } from '@/theme/usePalette';
+
+import { Fill, Inline } from './Layout';
+import { Text } from './Text';
+
+/** A status in words, on its colour. */
+export function Pill({ label, tone = 'quiet' }: { label: string; tone?: Tone }): ReactElement {
+  return (
+    <View style={[styles.pill, { backgroundColor: tintFor(tone, usePalette()) }]}>
+      <Text variant="tiny" tone={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface SumLineProps {
+  label: string;
+  value: string;
+  /** The line that the others add up to. */
+  total?: boolean;
+  tone?: Tone;
+}
+
+/** One line of a sum. It is read out, and found by tests, as "Label: value". */
+export function SumLine({ label, value, total, tone }: SumLineProps): ReactElement {
+  return (
+    <Inline accessible role="group" aria-label={`${label}: ${value}`} gap="md">
+      <Fill>
+        <Text variant={total ? 'strong' : 'body'} tone={total ? 'text' : 'quiet'}>
+          {label}
+        </Text>
+      </Fill>
+      <Text variant={total ? 'heading' : 'body'} tone={tone} figures style={styles.value}>
+        {value}
+      </Text>
+    </Inline>
+  );
+}
+
+/** `share` runs from 0 to 1, and more shows as full. */
+export function Meter({
+  label,
+  share,
+  tone = 'primary',
+}: {
+  label: string;
+  share: number;
+  tone?: Tone;
+}): ReactElement {
+  const palette = usePalette();
+  const percent = Math.min(100, Math.max(0, share * 100));
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(percent)}
+      style={[styles.track, { backgroundColor: palette.hairline }]}
+    >
+      <View style={[styles.track, { width: `${percent}%`, backgroundColor: palette[tone] }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.pill },
+  value: { maxWidth: '65%', textAlign: 'right' },
+  track: { height: 8, borderRadius: radius.pill, overflow: 'hidden' },
+});

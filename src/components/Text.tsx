@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, useWindowDimensions, type TextProps } from 'react-native';
+
+import { size } from '@/theme/metrics';
+import type { Tone } from '@/theme/palette';
+import { typeScale, type TypeVariant } from '@/theme/type';
+import { usePalette } from '@/theme/usePalette';
+
+interface Props extends TextProps {
+  variant?: TypeVariant;
+  tone?: Tone;
+  centred?: boolean;
+  /** For amounts: every digit is the same width. */
+  figures?: boolean;
+}
+
+const variants = StyleSheet.create(typeScale);
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+  figures: { fontVariant: ['tabular-nums'] },
+});
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  centred,
+  figures,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const color = usePalette()[tone];
+  return (
+    <NativeText
+      {...rest}
+      style={[variants[variant], { color }, centred && styles.centred, figures && styles.figures, style]}
+    />
+  );
+}
+
+// How wide the hero face's figures run, on average, as a share of the font size.
+const HERO_CHARACTER_WIDTH = 0.6;
+
+/** A screen's one big amount. It shrinks to stay whole on one line. */
+export function HeroAmount({ children, tone }: { children: string; tone?: Tone }): ReactElement {
+  const room = Math.min(useWindowDimensions().width, size.column) - 2 * size.gutter;
+  const fontSize = Math.min(typeScale.hero.fontSize ?? 0, room / (children.length * HERO_CHARACTER_WIDTH));
+  return (
+    <Text variant="hero" tone={tone} centred figures allowFontScaling={false} style={{ fontSize }}>
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,99 @@
+import { Fragment, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { failureOf } from '@/domain/common/refusal';
+
+import { FeedbackContext, type Feedback, type MenuItem } from './context';
+import { MenuSheet } from './MenuSheet';
+import { QuestionDialog } from './QuestionDialog';
+import { Toast } from './Toast';
+
+interface Shown {
+  key: number;
+  element: ReactElement;
+}
+
+let lastKey = 0;
+
+export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Shown | null>(null);
+  const [overlays, setOverlays] = useState<Shown[]>([]);
+  const [covers, setCovers] = useState(0);
+
+  const feedback = useMemo<Feedback>(() => {
+    function present(render: (remove: () => void) => ReactElement): void {
+      const key = ++lastKey;
+      const element = render(() => setOverlays((all) => all.filter((shown) => shown.key !== key)));
+      setOverlays((all) => [...all, { key, element }]);
+    }
+
+    const showToast: Feedback['toast'] = (request) => {
+      const key = ++lastKey;
+      const onDone = (): void => setToast((shown) => (shown?.key === key ? null : shown));
+      setToast({
+        key,
+        element: (
+          <Toast {...(typeof request === 'string' ? { message: request } : request)} onDone={onDone} />
+        ),
+      });
+    };
+
+    async function runChosen(item: MenuItem | null): Promise<void> {
+      try {
+        await item?.onPress();
+      } catch (error) {
+        showToast({ message: failureOf(error).message, failed: true });
+      }
+    }
+
+    return {
+      toast: showToast,
+      ask: (question) =>
+        new Promise((resolve) =>
+          present((remove) => (
+            <QuestionDialog
+              {...question}
+              onAnswered={(answer) => {
+                remove();
+                resolve(answer);
+              }}
+            />
+          )),
+        ),
+      showMenu: (title, items) =>
+        present((remove) => (
+          <MenuSheet
+            title={title}
+            items={items}
+            onClosed={(chosen) => {
+              remove();
+              void runChosen(chosen);
+            }}
+          />
+        )),
+      cover() {
+        setCovers((count) => count + 1);
+        return () => setCovers((count) => count - 1);
+      },
+    };
+  }, []);
+
+  // Phones read aria-hidden. A browser also needs `inert`, to keep the keyboard out.
+  const covered = covers > 0 && { 'aria-hidden': true, inert: true };
+  return (
+    <FeedbackContext value={feedback}>
+      <Portal.Host>
+        <View collapsable={false} style={styles.app} {...covered}>
+          {children}
+        </View>
+        {overlays.map(({ key, element }) => (
+          <Fragment key={key}>{element}</Fragment>
+        ))}
+      </Portal.Host>
+      <Fragment key={toast?.key}>{toast?.element}</Fragment>
+    </FeedbackContext>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

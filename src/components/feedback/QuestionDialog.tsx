@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Column } from '@/components/Layout';
+import { Pair } from '@/components/Pair';
+import { Text } from '@/components/Text';
+import { failureOf } from '@/domain/common/refusal';
+import { space } from '@/theme/metrics';
+
+import type { Question } from './context';
+import { Overlay } from './Overlay';
+
+interface Props extends Question {
+  onAnswered: (answer: boolean | null) => void;
+}
+
+export function QuestionDialog({
+  title,
+  message,
+  yes,
+  no = 'Cancel',
+  danger,
+  onYes,
+  onAnswered,
+}: Props): ReactElement {
+  const [answer, setAnswer] = useState<boolean | null>();
+  const [working, setWorking] = useState(false);
+  const [problem, setProblem] = useState('');
+
+  async function sayYes(): Promise<void> {
+    setWorking(true);
+    try {
+      await onYes?.();
+      setAnswer(true);
+    } catch (error) {
+      setProblem(failureOf(error).message);
+      setWorking(false);
+    }
+  }
+
+  return (
+    <Overlay
+      place="centre"
+      title={title}
+      visible={answer === undefined}
+      onDismiss={() => !working && answer === undefined && setAnswer(null)}
+      onClosed={() => onAnswered(answer ?? null)}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <Column gap="sm">
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          {message !== undefined && <Text tone="quiet">{message}</Text>}
+          {problem !== '' && (
+            <Text tone="danger" role="alert">
+              {problem}
+            </Text>
+          )}
+        </Column>
+        <Pair>
+          {no !== null && (
+            <Button label={no} look="outlined" disabled={working} onPress={() => setAnswer(false)} />
+          )}
+          <Button label={yes} look={danger ? 'danger' : 'filled'} onPress={sayYes} />
+        </Pair>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: space.lg, gap: space.lg } });

@@ -1,0 +1,70 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/feedback/Sheet';
+import { dayOf, noonOn } from '@/domain/common/days';
+import { formatDay } from '@/lib/common/format';
+import { usePalette } from '@/theme/usePalette';
+
+import { ChooserBox } from './Field';
+import type { DayInputProps } from './inputs';
+
+export function DayInput({ label, value, invalid, onChange }: DayInputProps): ReactElement {
+  const palette = usePalette();
+  // The day on the calendar while it is open. The same Date each render, or Android opens its dialog again.
+  const [shown, setShown] = useState<Date | null>(null);
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+
+  function show(): void {
+    setShown(value === '' ? new Date() : noonOn(value));
+    setOpen(true);
+  }
+
+  function choose(moment: Date): void {
+    close();
+    onChange(dayOf(moment));
+  }
+
+  return (
+    <>
+      <ChooserBox
+        label={label}
+        value={value === '' ? null : formatDay(value)}
+        icon={CalendarDays}
+        invalid={invalid}
+        onPress={show}
+      />
+      {shown && Platform.OS === 'android' && open && (
+        <DateTimePicker
+          mode="date"
+          value={shown}
+          onValueChange={(_event, moment) => choose(moment)}
+          onDismiss={close}
+        />
+      )}
+      {shown && Platform.OS === 'ios' && (
+        // Turning to another month changes the day on iOS, so the calendar stays until Done.
+        <Sheet
+          title={label}
+          visible={open}
+          onDismiss={close}
+          footer={<Button label="Done" onPress={() => choose(shown)} />}
+        >
+          <DateTimePicker
+            testID="calendar"
+            mode="date"
+            display="inline"
+            value={shown}
+            accentColor={palette.primary}
+            themeVariant={palette.dark ? 'dark' : 'light'}
+            onValueChange={(_event, moment) => setShown(moment)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,134 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { IconButton } from '@/components/Button';
+import { useFeedback, type MenuItem, type Task } from '@/components/feedback/context';
+import { Pill } from '@/components/Figures';
+import { Icon, TintedIcon, type Glyph } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { radius, size, space } from '@/theme/metrics';
+import type { Tone } from '@/theme/palette';
+import { themedStyles } from '@/theme/usePalette';
+
+import { SwipeActions } from './SwipeActions';
+
+export interface RowProps {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  iconTone?: Tone;
+  /** In place of the icon, such as a thumbnail. */
+  leading?: ReactNode;
+  amount?: string;
+  amountTone?: Tone;
+  /** Shown under the amount. */
+  pill?: { label: string; tone?: Tone };
+  onPress?: Task;
+  /** Offered by a swipe, and in a dots menu so that they can be found. */
+  actions?: MenuItem[];
+  /** Inside a `Group`, which draws the card. */
+  grouped?: boolean;
+}
+
+// With less room than this, in units of the text's size, the amount moves under the title.
+const NARROW = 340;
+
+/** It is read out, and found by tests, as "title, detail, amount, pill". */
+export function Row(props: RowProps): ReactElement {
+  const { title, detail, icon, iconTone, leading, amount, amountTone, pill, onPress, actions, grouped } =
+    props;
+  const styles = useStyles();
+  const { showMenu } = useFeedback();
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = width / fontScale < NARROW;
+  const spoken = [title, detail, amount, pill?.label].filter(Boolean).join(', ');
+
+  const figures = (amount !== undefined || pill) && (
+    <View style={stacked ? styles.figuresBelow : styles.figuresBeside}>
+      {amount !== undefined && (
+        <Text variant="strong" tone={amountTone} figures>
+          {amount}
+        </Text>
+      )}
+      {pill && <Pill {...pill} />}
+    </View>
+  );
+  const body = (
+    <>
+      {leading ?? (icon && <TintedIcon icon={icon} tone={iconTone} />)}
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="small" tone="quiet" numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
+        {stacked && figures}
+      </View>
+      {!stacked && figures}
+      {onPress && !actions && !figures && <Icon icon={ChevronRight} tone="quiet" size={18} />}
+    </>
+  );
+  const bodyStyle = [styles.body, actions && styles.beforeDots];
+  const row = (
+    <View style={styles.row}>
+      {onPress ? (
+        <Tappable onPress={onPress} aria-label={spoken} style={bodyStyle}>
+          {body}
+        </Tappable>
+      ) : (
+        <View accessible role="group" aria-label={spoken} style={bodyStyle}>
+          {body}
+        </View>
+      )}
+      {actions && (
+        <IconButton
+          icon={EllipsisVertical}
+          tone="quiet"
+          label={`Options for ${title}`}
+          onPress={() => showMenu(title, actions)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <View style={!grouped && styles.card}>
+      {actions ? (
+        <SwipeActions actions={actions} rowIdentity={spoken}>
+          {row}
+        </SwipeActions>
+      ) : (
+        row
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { borderRadius: radius.field, borderWidth: 1, borderColor: palette.hairline, overflow: 'hidden' },
+  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: palette.card },
+  body: {
+    flex: 1,
+    minHeight: size.touch + space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 12,
+  },
+  beforeDots: { paddingRight: 0, marginRight: -space.sm },
+  words: { flex: 1, minWidth: 0 },
+  figuresBeside: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
+  figuresBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    marginTop: 2,
+  },
+}));

@@ -1,0 +1,9 @@
+/** Milliseconds. */
+export const motion = {
+  overlay: 180,
+  /** A second tap within this time is a slip of the thumb. */
+  doubleTap: 300,
+  pulse: 700,
+  toast: 3500,
+  toastToActOn: 7000,
+};

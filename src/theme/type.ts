@@ -1,0 +1,32 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import type { TextStyle } from 'react-native';
+
+export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold };
+
+type Face = keyof typeof FONT_FILES;
+
+// The weight is in the face. Naming one as well makes Android fall back to its own font.
+const style = (fontFamily: Face, fontSize: number, lineHeight: number, letterSpacing = 0): TextStyle => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+  letterSpacing,
+});
+
+export const typeScale = {
+  hero: style('Inter_800ExtraBold', 52, 62, -1.5),
+  display: style('Inter_800ExtraBold', 34, 40, -0.8),
+  title: style('Inter_700Bold', 22, 28, -0.4),
+  heading: style('Inter_600SemiBold', 17, 24, -0.2),
+  body: style('Inter_400Regular', 15, 22),
+  strong: style('Inter_600SemiBold', 15, 22),
+  small: style('Inter_400Regular', 13, 18),
+  label: style('Inter_600SemiBold', 13, 18),
+  tiny: style('Inter_600SemiBold', 11, 16),
+  section: { ...style('Inter_600SemiBold', 11, 16, 0.8), textTransform: 'uppercase' },
+} satisfies Record<string, TextStyle>;
+
+export type TypeVariant = keyof typeof typeScale;

@@ -1,0 +1,18 @@
+import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+
+import { DARK, LIGHT, type Palette } from './palette';
+
+/** Follows the phone's light or dark setting. */
+export function usePalette(): Palette {
+  return useColorScheme() === 'dark' ? DARK : LIGHT;
+}
+
+/** Builds a style sheet once for each palette, and returns the hook that picks between them. */
+export function themedStyles<const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+  build: (palette: Palette) => Styles,
+): () => Styles {
+  const [light, dark] = [StyleSheet.create(build(LIGHT)), StyleSheet.create(build(DARK))];
+  return function useStyles() {
+    return usePalette().dark ? dark : light;
+  };
+}
