@@ -12,7 +12,7 @@ const LAYERS = {
   theme: { code: [] },
   components: { code: ['domain', 'lib', 'theme'] },
   screens: { code: ['features', 'components', 'theme', 'domain', 'lib'], types: ['navigation'] },
-  navigation: { code: ['screens', 'components', 'features', 'theme'] },
+  navigation: { code: ['screens', 'components', 'features', 'theme'], types: ['domain'] },
 };
 const WITHOUT_REACT_NATIVE = ['domain', 'lib', 'store', 'features'];
 const TESTS = ['**/*.test.{ts,tsx}', 'testing/**', 'tests/**', 'e2e/**'];

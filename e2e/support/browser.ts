@@ -1,0 +1,21 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+
+const onPath = (process.env.PATH ?? '')
+  .split(delimiter)
+  .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)))
+  .find((file) => existsSync(file));
+
+/** The browser named by CHROMIUM, or one on the PATH, or else Playwright's own. */
+export const launchOptions: LaunchOptions = {
+  executablePath: process.env.CHROMIUM ?? onPath,
+  args: ['--disable-gpu', '--disable-quic', '--lang=en-GB'],
+};
+
+export const PHONE: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-GB',
+  timezoneId: 'Europe/London',
+};

@@ -1,0 +1,53 @@
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+
+import { test as base, expect } from '@playwright/test';
+
+import { createServer } from '../../bin/serve';
+import { App } from './App';
+
+// The scripts that Playwright adds to every frame cannot run in the sandboxed document preview.
+const CAUSED_BY_PLAYWRIGHT = /Blocked script execution in 'about:srcdoc'/;
+
+/** Each test gets an empty app, and fails on any console error or request to another address. */
+export const test = base.extend<{ app: App; anotherPhone: () => Promise<App> }, { address: string }>({
+  address: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern.
+    async ({}, use) => {
+      const server = createServer(join(__dirname, '../../dist'));
+      await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+      await use(`http://127.0.0.1:${(server.address() as AddressInfo).port}/`);
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  anotherPhone: async ({ browser, address }, use) => {
+    const faults: string[] = [];
+    const apps: App[] = [];
+    await use(async () => {
+      const context = await browser.newContext();
+      context.on('console', (message) => {
+        if (message.type() === 'error' && !CAUSED_BY_PLAYWRIGHT.test(message.text()))
+          faults.push(message.text());
+      });
+      context.on('weberror', (thrown) => faults.push(String(thrown.error().stack)));
+      await context.route(
+        (url) => /^(http|ws)/.test(url.protocol) && !url.href.startsWith(address),
+        (route) => {
+          faults.push(`Outside request to ${route.request().url()}`);
+          return route.abort();
+        },
+      );
+      const app = new App(await context.newPage(), address);
+      apps.push(app);
+      return app;
+    });
+    await Promise.all(apps.map((app) => app.page.context().close()));
+    expect(faults).toEqual([]);
+  },
+
+  app: async ({ anotherPhone }, use) => use(await anotherPhone()),
+});
+
+export { expect };

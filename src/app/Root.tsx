@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { Provider } from 'react-redux';
+
+import { FeedbackProvider } from '@/components/feedback/FeedbackProvider';
+import { ErrorBoundary } from '@/components/states/ErrorBoundary';
+import { useBusinessQuery } from '@/features/business/queries';
+import { Navigator } from '@/navigation/Navigator';
+import type { Services } from '@/store/services';
+import { createStore } from '@/store/store';
+
+import { CannotOpen } from './CannotOpen';
+
+interface Props {
+  services: Services;
+  /** The first screen is ready to be seen. */
+  onReady?: () => void;
+}
+
+/** The whole app, on the services that it is given. */
+export function Root({ services, onReady }: Props): ReactElement {
+  const [store] = useState(() => createStore(services));
+  return (
+    <Provider store={store}>
+      {/* Sheets are drawn above the screens, out of reach of each screen's own guard. */}
+      <ErrorBoundary
+        fallback={(retry) => (
+          <CannotOpen
+            reason="Something went wrong. Your records are safe."
+            onRetry={retry}
+            onShown={onReady}
+          />
+        )}
+      >
+        <FeedbackProvider>
+          <FirstScreen onReady={onReady} />
+        </FeedbackProvider>
+      </ErrorBoundary>
+    </Provider>
+  );
+}
+
+function FirstScreen({ onReady }: Pick<Props, 'onReady'>): ReactElement | null {
+  const { data: business, isError, refetch } = useBusinessQuery();
+  if (business !== undefined) return <Navigator firstRun={business === null} onReady={onReady} />;
+  return isError ? <CannotOpen onRetry={refetch} onShown={onReady} /> : null;
+}

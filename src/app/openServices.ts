@@ -1,0 +1,23 @@
+import { connect } from '@/data/common/expoConnection';
+import { openRecords } from '@/data/records';
+import { device } from '@/device';
+import type { Services } from '@/store/services';
+
+import { startUp } from './startUp';
+
+let opening: Promise<Services> | null = null;
+
+async function open(): Promise<Services> {
+  const services = { ...device, records: await openRecords(await connect()) };
+  await startUp(services);
+  return services;
+}
+
+/** The real database and phone, opened once. After a failure, the next call tries again. */
+export function openServices(): Promise<Services> {
+  opening ??= open().catch((error: unknown) => {
+    opening = null;
+    throw error;
+  });
+  return opening;
+}

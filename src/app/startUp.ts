@@ -1,0 +1,9 @@
+import { markOverdue } from '@/features/documents/overdue';
+import type { Services } from '@/store/services';
+
+/** What is done at every start, before the first screen. None of it may keep a full phone from opening. */
+export async function startUp(services: Services): Promise<void> {
+  const catchUp = (): Promise<void> => markOverdue(services).catch(console.error);
+  services.clock.onWake(catchUp);
+  await catchUp();
+}

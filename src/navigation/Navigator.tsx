@@ -1,0 +1,50 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
+
+import { navigationTheme } from '@/theme/libraryThemes';
+import { usePalette } from '@/theme/usePalette';
+
+import { guardScreen } from './guardScreen';
+import { backupScreens } from './routes/backup';
+import { businessScreens } from './routes/business';
+import { costingScreens } from './routes/costing';
+import { documentScreens } from './routes/documents';
+import { exportScreens } from './routes/exports';
+import { mileageScreens } from './routes/mileage';
+import { overviewScreens } from './routes/overview';
+import { receiptScreens } from './routes/receipts';
+import { Tabs } from './Tabs';
+import type { Routes, ScreensFor } from './types';
+
+const SCREENS: ScreensFor<Routes> = {
+  Tabs,
+  ...backupScreens,
+  ...businessScreens,
+  ...costingScreens,
+  ...documentScreens,
+  ...exportScreens,
+  ...mileageScreens,
+  ...overviewScreens,
+  ...receiptScreens,
+};
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Navigator({ firstRun, onReady }: { firstRun: boolean; onReady?: () => void }): ReactElement {
+  const palette = usePalette();
+  const theme = useMemo(() => navigationTheme(palette), [palette]);
+  return (
+    <NavigationContainer theme={theme} onReady={onReady} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        initialRouteName={firstRun ? 'Setup' : 'Tabs'}
+        screenLayout={guardScreen}
+        screenOptions={{ headerShown: false }}
+      >
+        {Object.entries(SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name as keyof Routes} component={component as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ScreensFor } from '@/navigation/types';
+import { TripFormScreen } from '@/screens/mileage/TripFormScreen';
+import { MileageRatesScreen } from '@/screens/mileage/MileageRatesScreen';
+
+export type MileageRoutes = {
+  TripForm: { tripId?: string; jobId?: string } | undefined;
+  MileageRates: undefined;
+};
+
+export const mileageScreens: ScreensFor<MileageRoutes> = {
+  TripForm: TripFormScreen,
+  MileageRates: MileageRatesScreen,
+};

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { FormScreen } from '@/components/form/FormScreen';
+import { Column } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { NEW_BUSINESS } from '@/domain/business/rules';
+import type { BusinessProfile } from '@/domain/business/types';
+import { saveProfile } from '@/features/business/actions';
+import { profileForm, profileSchema } from '@/features/business/forms';
+import { useBusinessQuery } from '@/features/business/queries';
+import { useAction } from '@/features/common/hooks';
+import { useSchemaForm } from '@/features/common/useSchemaForm';
+import type { RouteProps } from '@/navigation/types';
+
+import { ProfileFields } from './ProfileFields';
+
+export function SetupScreen({ navigation }: RouteProps<'Setup'>): ReactElement {
+  const form = useSchemaForm(profileSchema, profileForm(NEW_BUSINESS));
+  const save = useAction(saveProfile);
+  const restored = Boolean(useBusinessQuery().data);
+
+  async function finish(profile: BusinessProfile): Promise<void> {
+    await save(profile);
+    navigation.reset({ routes: [{ name: 'Tabs' }] });
+  }
+
+  return (
+    <FormScreen title="Builder Invoicing" form={form} onSave={finish} gone={() => restored}>
+      <Column gap="xs">
+        <Text variant="title" role="heading" aria-level={2} centred>
+          Set up your business
+        </Text>
+        <Text tone="quiet" centred>
+          This goes on your quotes and invoices. It stays on this phone, and you can change it later.
+        </Text>
+        <Button look="plain" label="Restore from a backup" onPress={() => navigation.navigate('Restore')} />
+      </Column>
+      <ProfileFields form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { doubleTap, launch, pickDay, see, seeNo, seeValue, tap, type } from '@testing/phone';
+import { addClient, addJob, servicesFor } from '@testing/services';
+
+it('adds a client from inside New Job, and a double tap saves one job', async () => {
+  const services = await servicesFor();
+  await launch(services);
+  await tap('Jobs');
+  await tap('New job');
+  await tap('Save job');
+  await see('Give the job a name.');
+  await see('Choose a client, or add one.');
+
+  await type('Job name', 'Loft');
+  await tap('Client: Choose');
+  await type('Search clients', 'Hill House');
+  await tap('Add new');
+  await seeValue('Client name', 'Hill House');
+  await type('Address', '3 Hill Street');
+  await tap('Save client');
+  await see('Client: Hill House');
+  await seeValue('Site address', '3 Hill Street');
+  await pickDay('Start date', '2027-04-06');
+  await doubleTap('Save job');
+  await seeNo('Save job');
+
+  const jobs = await services.records.read((repos) =>
+    repos.jobs.list({ search: '', status: null }, { offset: 0, limit: 9 }),
+  );
+  expect(jobs).toMatchObject([
+    { name: 'Loft', clientName: 'Hill House', startDate: '2027-04-06', status: 'lead' },
+  ]);
+});
+
+it('edits and deletes a client, unless they have a job', async () => {
+  const services = await servicesFor();
+  await addJob(services, { clientId: await addClient(services, { name: 'Busy' }) });
+  await addClient(services, { name: 'Idle' });
+  await launch(services);
+  await tap('Settings');
+  await tap(/^Clients/);
+
+  await tap('Options for Busy');
+  await tap('Delete');
+  await see(/This client has a job/);
+  await tap('OK');
+
+  await tap('Idle');
+  await type('Client name', 'Gone');
+  await tap('Save client');
+  await tap('Options for Gone');
+  await tap('Delete');
+  await see('Delete Gone?');
+  await tap('Delete');
+  await see('Client deleted');
+  await see('Busy');
+  await seeNo('Gone');
+});
