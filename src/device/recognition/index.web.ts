@@ -20,7 +20,8 @@ async function startWorker(): Promise<Worker> {
       errorHandler: reject,
     }).then(resolve, reject);
   });
-  await worker.setParameters({ user_defined_dpi: '300' });
+  // Its remarks on a noisy photo would otherwise be logged as errors.
+  await worker.setParameters({ user_defined_dpi: '300', debug_file: '/dev/null' });
   return worker;
 }
 
