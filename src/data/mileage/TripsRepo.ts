@@ -1,5 +1,82 @@
-import type { Database } from '@/data/common/sql';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+
+import { firstOf, insertAll, upsert, within, type Database } from '@/data/common/sql';
+import { jobs } from '@/data/jobs/tables';
+import type { Currency, DayRange, Id, Page } from '@/domain/common/types';
+import { tripLength } from '@/domain/mileage/distance';
+import type { Claim, Trip, TripWithJob } from '@/domain/mileage/types';
+
+import { trips } from './tables';
+
+const { length: _length, ...tripColumns } = getTableColumns(trips);
+const NEWEST_FIRST = [desc(trips.date), desc(trips.entryNo)];
+
+const rowOf = (trip: Trip): typeof trips.$inferInsert => ({ ...trip, length: tripLength(trip) });
 
 export class TripsRepo {
   constructor(private readonly db: Database) {}
+
+  find(id: Id): Promise<Trip | null> {
+    return firstOf(this.db.select(tripColumns).from(trips).where(eq(trips.id, id)));
+  }
+
+  lastEntered(): Promise<Trip | null> {
+    return firstOf(this.db.select(tripColumns).from(trips).orderBy(desc(trips.entryNo)).limit(1));
+  }
+
+  /** The job's latest trip to one of those places. */
+  lastTo(jobId: Id, places: string[]): Promise<Trip | null> {
+    return firstOf(
+      this.db
+        .select(tripColumns)
+        .from(trips)
+        .where(and(eq(trips.jobId, jobId), inArray(trips.toText, places)))
+        .orderBy(...NEWEST_FIRST)
+        .limit(1),
+    );
+  }
+
+  async hasEntryNo(entryNo: number): Promise<boolean> {
+    return (await this.db.select({ id: trips.id }).from(trips).where(eq(trips.entryNo, entryNo))).length > 0;
+  }
+
+  /** Newest first. */
+  list(days: DayRange, { limit, offset }: Page): Promise<TripWithJob[]> {
+    // A subquery, as a join would look up the job of every row that the offset skips.
+    const jobName = this.db.select({ name: jobs.name }).from(jobs).where(eq(jobs.id, trips.jobId));
+    return this.db
+      .select({ ...tripColumns, jobName: sql<string | null>`${jobName}` })
+      .from(trips)
+      .where(within(trips.date, days))
+      .orderBy(...NEWEST_FIRST)
+      .limit(limit)
+      .offset(offset);
+  }
+
+  all(days: DayRange): Promise<Trip[]> {
+    return this.db.select(tripColumns).from(trips).where(within(trips.date, days));
+  }
+
+  save(trip: Trip): Promise<void> {
+    return upsert(this.db, trips, rowOf(trip));
+  }
+
+  addAll(newTrips: readonly Trip[]): Promise<void> {
+    return insertAll(this.db, trips, newTrips.map(rowOf));
+  }
+
+  /** One statement, however many trips there are. */
+  async setClaims(claims: readonly (Claim & { id: Id })[], pricedIn: Currency): Promise<void> {
+    if (claims.length === 0) return;
+    const rows = claims.map(({ id, claimMinor, claimParts }) => [id, claimMinor, claimParts]);
+    await this.db.run(sql`
+      update ${trips}
+      set claim_minor = claim.value ->> 1, claim_parts = claim.value -> 2, priced_in = ${pricedIn}
+      from json_each(${JSON.stringify(rows)}) as claim
+      where ${trips.id} = claim.value ->> 0`);
+  }
+
+  async remove(id: Id): Promise<void> {
+    await this.db.delete(trips).where(eq(trips.id, id));
+  }
 }

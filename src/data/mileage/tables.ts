@@ -1,7 +1,8 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { flag } from '@/data/common/columns';
-import type { ClaimPart, DistanceUnit, Vehicle } from '@/domain/mileage/types';
+import type { Measure } from '@/domain/mileage/measuring';
+import type { ClaimPart, DistanceUnit, Rates, Vehicle } from '@/domain/mileage/types';
 
 export const trips = sqliteTable('trips', {
   id: text().primaryKey(),
@@ -15,6 +16,31 @@ export const trips = sqliteTable('trips', {
   unit: text().$type<DistanceUnit>().notNull(),
   vehicle: text().$type<Vehicle>().notNull(),
   returnTrip: flag().notNull(),
+  /** The trip's `tripLength`, stored so that SQL can add it. */
+  length: integer().notNull(),
   claimMinor: integer().notNull(),
   claimParts: text({ mode: 'json' }).$type<ClaimPart[]>().notNull(),
+  pricedIn: text().notNull(),
+});
+
+export const mileageRates = sqliteTable(
+  'mileage_rates',
+  {
+    currency: text().notNull(),
+    year: integer().notNull(),
+    unit: text().$type<DistanceUnit>().notNull(),
+    vehicles: text({ mode: 'json' }).$type<Rates['vehicles']>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.currency, table.year] })],
+);
+
+export const openingMiles = sqliteTable('opening_miles', {
+  taxYear: integer().primaryKey(),
+  miles: text().notNull(),
+});
+
+/** Working state, and no record: it stays out of backups. */
+export const currentMeasure = sqliteTable('current_measure', {
+  id: integer().primaryKey(),
+  measure: text({ mode: 'json' }).$type<Measure>().notNull(),
 });

@@ -1,0 +1,91 @@
+import type { Repos } from '@/data/repos';
+import { followsUkRules } from '@/domain/common/currency';
+import { periodOf } from '@/domain/common/periods';
+import { found, refuseIf } from '@/domain/common/refusal';
+import type { DayRange, Decimal, Id } from '@/domain/common/types';
+import { keepsClaim } from '@/domain/mileage/claims';
+import { whyTooFar } from '@/domain/mileage/distance';
+import type { Rates, Trip, TripDetails } from '@/domain/mileage/types';
+import type { Services } from '@/store/services';
+
+import { addPriced, removePriced, repriceTrips } from './pricing';
+
+async function nextEntryNo({ trips }: Repos): Promise<number> {
+  return ((await trips.lastEntered())?.entryNo ?? 0) + 1;
+}
+
+async function storeTrip(repos: Repos, id: Id, details: TripDetails): Promise<Trip> {
+  refuseIf(whyTooFar(details), 'distance');
+  if (details.jobId !== null) found(await repos.jobs.find(details.jobId), 'job');
+  const saved = await repos.trips.find(id);
+  if (saved && keepsClaim(saved, details)) {
+    await repos.trips.save({ ...saved, ...details });
+    return { ...saved, ...details };
+  }
+  const { currency } = await repos.business.get();
+  const entryNo = saved?.entryNo ?? (await nextEntryNo(repos));
+  if (saved) await removePriced(repos, currency, saved);
+  return addPriced(repos, currency, { ...details, id, entryNo, pricedIn: currency });
+}
+
+export function saveTrip({ records }: Services, id: Id, details: TripDetails): Promise<Trip> {
+  return records.write((repos) => storeTrip(repos, id, details));
+}
+
+/** Saves the trip that a stopped drive became, and lets the drive go with it. */
+export function saveMeasuredTrip({ records }: Services, id: Id, details: TripDetails): Promise<Trip> {
+  return records.write(async (repos) => {
+    if ((await repos.measure.find())?.stage === 'stopped') await repos.measure.clear();
+    return storeTrip(repos, id, details);
+  });
+}
+
+export function repeatTripToday({ records, clock, newId }: Services, id: Id): Promise<Trip> {
+  return records.write(async (repos) => {
+    const trip = found(await repos.trips.find(id), 'trip');
+    return storeTrip(repos, newId(), { ...trip, date: clock.today() });
+  });
+}
+
+/** Gives back the trip, which `restoreTrip` takes to undo this. */
+export function deleteTrip({ records }: Services, id: Id): Promise<Trip> {
+  return records.write(async (repos) => {
+    const trip = found(await repos.trips.find(id), 'trip');
+    await removePriced(repos, (await repos.business.get()).currency, trip);
+    return trip;
+  });
+}
+
+export function restoreTrip({ records }: Services, trip: Trip): Promise<void> {
+  return records.write(async (repos) => {
+    if (await repos.trips.find(trip.id)) return;
+    const job = trip.jobId === null ? null : await repos.jobs.find(trip.jobId);
+    const entryNo = (await repos.trips.hasEntryNo(trip.entryNo)) ? await nextEntryNo(repos) : trip.entryNo;
+    const { currency } = await repos.business.get();
+    await addPriced(repos, currency, { ...trip, jobId: job?.id ?? null, entryNo });
+  });
+}
+
+export function saveOpeningMiles({ records }: Services, taxYear: number, miles: Decimal): Promise<void> {
+  return records.write(async (repos) => {
+    await repos.mileageRates.saveOpeningMiles(taxYear, miles);
+    await repriceTrips(repos, periodOf('tax', taxYear), 'none');
+  });
+}
+
+/** Prices that year's trips, and those of later years that the rates carry forward to. */
+export function saveRates({ records }: Services, year: number, rates: Rates): Promise<void> {
+  return records.write(async (repos) => {
+    const { currency } = await repos.business.get();
+    refuseIf(followsUkRules(currency) ? 'In pounds, HMRC sets the rates.' : null);
+    await repos.mileageRates.save(currency, year, rates);
+    await repriceTrips(repos, periodOf('calendar', year), 'all');
+    const span = await repos.tripTotals.span();
+    if (span) await repriceTrips(repos, { ...span, from: periodOf('calendar', year + 1).from }, 'unpriced');
+  });
+}
+
+/** For trips that were saved with no rate under another currency. */
+export function priceTripsWithoutRate({ records }: Services, year: DayRange): Promise<void> {
+  return records.write((repos) => repriceTrips(repos, year, 'unpriced'));
+}

@@ -1,0 +1,96 @@
+// Keeps saved claims right. All of this runs inside the caller's transaction.
+import type { Repos } from '@/data/repos';
+import { followsUkRules } from '@/domain/common/currency';
+import { periodHolding, periodOf, startYearOf, yearKindFor, type Period } from '@/domain/common/periods';
+import type { Currency, DayRange } from '@/domain/common/types';
+import { bandRoom, claimFor, daysNearBandEnd, priceTrips } from '@/domain/mileage/claims';
+import { tripLength } from '@/domain/mileage/distance';
+import { hmrcTariff, ownTariff } from '@/domain/mileage/rates';
+import type { Claim, Length, Tariff, Trip } from '@/domain/mileage/types';
+
+/** Which of the trips that were priced under another currency take today's rates. The rest keep their claims. */
+type Adopt = 'none' | 'unpriced' | 'all';
+
+export async function tariffFor({ mileageRates }: Repos, currency: Currency, year: number): Promise<Tariff> {
+  return followsUkRules(currency)
+    ? hmrcTariff(year, await mileageRates.openingMiles(year))
+    : ownTariff(currency, await mileageRates.inForce(currency, year));
+}
+
+function takesClaim(trip: Trip, claim: Claim, currency: Currency, adopt: Adopt): boolean {
+  if (trip.pricedIn === currency) {
+    const sameParts = JSON.stringify(trip.claimParts) === JSON.stringify(claim.claimParts);
+    return trip.claimMinor !== claim.claimMinor || !sameParts;
+  }
+  if (claim.claimParts.length === 0) return false;
+  return adopt === 'all' || (adopt === 'unpriced' && trip.claimParts.length === 0);
+}
+
+/** `days` lie within one year. */
+async function repriceDays(repos: Repos, tariff: Tariff, days: DayRange, adopt: Adopt): Promise<void> {
+  const { from } = periodHolding(days.from, tariff.currency);
+  const before = await repos.tripTotals.travelled(from, { date: days.from, entryNo: 0 });
+  const changed = priceTrips(await repos.trips.all(days), tariff, before)
+    .filter(({ trip, claim }) => takesClaim(trip, claim, tariff.currency, adopt))
+    .map(({ trip, claim }) => ({ id: trip.id, ...claim }));
+  await repos.trips.setClaims(changed, tariff.currency);
+}
+
+/** Prices again every trip in the tax or calendar years that `days` touch. */
+export async function repriceTrips(repos: Repos, days: DayRange, adopt: Adopt = 'all'): Promise<void> {
+  const { currency } = await repos.business.get();
+  const kind = yearKindFor(currency);
+  for (let year = startYearOf(kind, days.from); year <= startYearOf(kind, days.to); year++) {
+    await repriceDays(repos, await tariffFor(repos, currency, year), periodOf(kind, year), adopt);
+  }
+}
+
+interface Standing {
+  year: Period;
+  tariff: Tariff;
+  /** The same vehicle's earlier trips in the year. */
+  before: Length;
+}
+
+async function standingOf(
+  repos: Repos,
+  currency: Currency,
+  trip: Omit<Trip, keyof Claim>,
+): Promise<Standing> {
+  const year = periodHolding(trip.date, currency);
+  const tariff = await tariffFor(repos, currency, year.year);
+  const travelled = await repos.tripTotals.travelled(year.from, trip, [trip.vehicle]);
+  return { year, tariff, before: travelled[trip.vehicle] };
+}
+
+/** After a trip came or went, corrects the few later trips that it moved across the end of the band. */
+async function correctLaterTrips(
+  repos: Repos,
+  trip: Trip,
+  { year, tariff, before }: Standing,
+): Promise<void> {
+  const room = bandRoom(tariff, trip.vehicle);
+  if (room === null || before >= room) return;
+  const later = await repos.tripTotals.byDay(trip.vehicle, trip, year.to);
+  const days = daysNearBandEnd(later, room - before, tripLength(trip));
+  if (days !== null) await repriceDays(repos, tariff, days, 'none');
+}
+
+/** Stores a trip that is not there yet. It is priced afresh, unless it brings a claim from another currency. */
+export async function addPriced(
+  repos: Repos,
+  currency: Currency,
+  trip: Omit<Trip, keyof Claim> & Partial<Claim>,
+): Promise<Trip> {
+  const standing = await standingOf(repos, currency, trip);
+  const claim = claimFor(trip, standing.tariff, standing.before);
+  const priced = trip.pricedIn === currency ? { ...trip, ...claim } : { ...claim, ...trip };
+  await repos.trips.save(priced);
+  await correctLaterTrips(repos, priced, standing);
+  return priced;
+}
+
+export async function removePriced(repos: Repos, currency: Currency, trip: Trip): Promise<void> {
+  await repos.trips.remove(trip.id);
+  await correctLaterTrips(repos, trip, await standingOf(repos, currency, trip));
+}

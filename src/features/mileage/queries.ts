@@ -1,0 +1,113 @@
+import type { Repos } from '@/data/repos';
+import { sumOf } from '@/domain/common/money';
+import { periodHolding, periodOf, startYearOf, yearKindFor, type Period } from '@/domain/common/periods';
+import type { Day, DayRange, Id, Minor, Page } from '@/domain/common/types';
+import type { Travelled } from '@/domain/mileage/claims';
+import { tripLength } from '@/domain/mileage/distance';
+import { hasSignal } from '@/domain/mileage/drive';
+import type { Measure } from '@/domain/mileage/measuring';
+import type { Length, MonthOfTrips, Tariff, Trip, TripWithJob } from '@/domain/mileage/types';
+import { api, paging, reading } from '@/store/api';
+import type { Services } from '@/store/services';
+
+import { tariffFor } from './pricing';
+import { millisecondsNow } from './tracking';
+
+const LAST_OF_THE_DAY = Number.MAX_SAFE_INTEGER;
+
+export interface MileageYear {
+  period: Period;
+  /** The years to choose from, newest first. */
+  periods: Period[];
+  tariff: Tariff;
+  claimMinor: Minor;
+  length: Length;
+  trips: number;
+  tripsWithoutRate: number;
+  travelled: Travelled;
+  months: MonthOfTrips[];
+}
+
+/** `year` is the one in which the tax or calendar year starts. */
+export function loadMileageYear({ records, clock }: Services, year: number): Promise<MileageYear> {
+  return records.read(async (repos) => {
+    const { currency } = await repos.business.get();
+    const kind = yearKindFor(currency);
+    const period = periodOf(kind, year);
+    const span = await repos.tripTotals.span();
+    const thisYear = startYearOf(kind, clock.today());
+    const years = [
+      year,
+      thisYear,
+      ...(span ? [span.from, span.to].map((day) => startYearOf(kind, day)) : []),
+    ];
+    const [oldest, newest] = [Math.min(...years), Math.max(...years)];
+    const months = await repos.tripTotals.byMonth(period);
+    return {
+      period,
+      periods: Array.from({ length: newest - oldest + 1 }, (_, back) => periodOf(kind, newest - back)),
+      tariff: await tariffFor(repos, currency, year),
+      claimMinor: sumOf(months, (month) => month.claimMinor),
+      length: sumOf(months, (month) => month.length),
+      trips: sumOf(months, (month) => month.trips),
+      tripsWithoutRate: await repos.tripTotals.withoutRate(period),
+      travelled: await repos.tripTotals.travelled(period.from, { date: period.to, entryNo: LAST_OF_THE_DAY }),
+      months,
+    };
+  });
+}
+
+export function listTrips({ records }: Services, days: DayRange, page: Page): Promise<TripWithJob[]> {
+  return records.read(({ trips }) => trips.list(days, page));
+}
+
+/** What a trip on that day would be priced from, so that the form can show its claim as it is typed. */
+export interface ClaimBasis {
+  year: number;
+  tariff: Tariff;
+  before: Travelled;
+}
+
+async function basisOn(repos: Repos, date: Day, saved: Trip | null): Promise<ClaimBasis> {
+  const { currency } = await repos.business.get();
+  const { year, from } = periodHolding(date, currency);
+  const before = await repos.tripTotals.travelled(from, { date, entryNo: saved?.entryNo ?? LAST_OF_THE_DAY });
+  // A trip that is moved to a later day does not come before itself.
+  const own = saved && saved.date >= from && saved.date < date ? saved : null;
+  return {
+    year,
+    tariff: await tariffFor(repos, currency, year),
+    before: own ? { ...before, [own.vehicle]: before[own.vehicle] - tripLength(own) } : before,
+  };
+}
+
+export function loadClaimBasis({ records }: Services, at: { tripId: Id; date: Day }): Promise<ClaimBasis> {
+  return records.read(async (repos) => basisOn(repos, at.date, await repos.trips.find(at.tripId)));
+}
+
+export interface MeasureStatus {
+  measure: Measure | null;
+  hasSignal: boolean;
+}
+
+async function loadMeasure(services: Services): Promise<MeasureStatus> {
+  const current = await services.records.read(({ measure }) => measure.find());
+  const isLive = current?.stage === 'running' && hasSignal(current.drive, millisecondsNow(services));
+  return { measure: current, hasSignal: isLive };
+}
+
+export const {
+  useMileageYearQuery,
+  useTripsInfiniteQuery,
+  useClaimBasisQuery,
+  useMeasureQuery,
+  useLocationRefusedQuery,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    mileageYear: build.query(reading(loadMileageYear)),
+    trips: build.infiniteQuery(paging(listTrips)),
+    claimBasis: build.query(reading(loadClaimBasis)),
+    measure: build.query(reading(loadMeasure)),
+    locationRefused: build.query(reading(({ locator }) => locator.isRefused())),
+  }),
+});
