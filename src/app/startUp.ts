@@ -1,3 +1,4 @@
+import { clearOldSharedFiles } from '@/features/common/sharedFiles';
 import { markOverdue } from '@/features/documents/overdue';
 import type { Services } from '@/store/services';
 
@@ -6,4 +7,5 @@ export async function startUp(services: Services): Promise<void> {
   const catchUp = (): Promise<void> => markOverdue(services).catch(console.error);
   services.clock.onWake(catchUp);
   await catchUp();
+  clearOldSharedFiles(services).catch(console.error);
 }

@@ -2,10 +2,12 @@ import { Fragment, useMemo, useState, type ReactElement, type ReactNode } from '
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { Cancelled, type Progress } from '@/domain/common/progress';
 import { failureOf } from '@/domain/common/refusal';
 
 import { FeedbackContext, type Feedback, type MenuItem } from './context';
 import { MenuSheet } from './MenuSheet';
+import { ProgressDialog } from './ProgressDialog';
 import { QuestionDialog } from './QuestionDialog';
 import { Toast } from './Toast';
 
@@ -72,6 +74,26 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
             }}
           />
         )),
+      withProgress: <Result,>(title: string, work: (progress: Progress) => Promise<Result>) =>
+        new Promise<Result | null>((resolve) => {
+          let outcome: Promise<Result | null>;
+          function start(progress: Progress): Promise<unknown> {
+            outcome = work(progress).catch((error: unknown) =>
+              error instanceof Cancelled ? null : Promise.reject(error),
+            );
+            return outcome.catch(() => undefined);
+          }
+          present((remove) => (
+            <ProgressDialog
+              title={title}
+              work={start}
+              onClosed={() => {
+                remove();
+                resolve(outcome);
+              }}
+            />
+          ));
+        }),
       cover() {
         setCovers((count) => count + 1);
         return () => setCovers((count) => count - 1);

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import type { Glyph } from '@/components/Icon';
+import type { Progress } from '@/domain/common/progress';
 
 /** Something that a tap does. While a promise is pending the control is locked, and a rejection is shown. */
 export type Task = () => unknown;
@@ -35,6 +36,8 @@ export interface Feedback {
   ask(question: Question): Promise<boolean | null>;
   /** The chosen item runs after the sheet has closed. */
   showMenu(title: string, items: MenuItem[]): void;
+  /** Runs long work behind a dialog that can cancel it. Settles once that has closed: null if cancelled. */
+  withProgress<Result>(title: string, work: (progress: Progress) => Promise<Result>): Promise<Result | null>;
   /** Hides the app from screen readers and the keyboard while something is over it. Returns the undo. */
   cover(): () => void;
 }

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Text } from '@/components/Text';
 import { isDay } from '@/domain/common/days';
+import { formatDay } from '@/lib/common/format';
 import { radius, size } from '@/theme/metrics';
 import { typeScale } from '@/theme/type';
 import { usePalette } from '@/theme/usePalette';
@@ -14,6 +16,7 @@ export function DayInput({ label, value, invalid, onChange }: DayInputProps): Re
   const styles = useBoxStyles();
   // A date that is half typed, such as the year 0002 on the way to 2027, stays here until it is whole.
   const [halfTyped, setHalfTyped] = useState<string | null>(null);
+  const [focused, setFocused] = useState(false);
 
   return (
     <View style={[styles.box, invalid && styles.invalid]}>
@@ -27,7 +30,11 @@ export function DayInput({ label, value, invalid, onChange }: DayInputProps): Re
           setHalfTyped(isDay(target.value) ? null : target.value);
           if (isDay(target.value)) onChange(target.value);
         }}
-        onBlur={() => setHalfTyped(null)}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setHalfTyped(null);
+          setFocused(false);
+        }}
         style={{
           boxSizing: 'border-box',
           width: '100%',
@@ -36,13 +43,25 @@ export function DayInput({ label, value, invalid, onChange }: DayInputProps): Re
           border: 0,
           borderRadius: radius.field,
           background: 'transparent',
-          color: palette.text,
+          color: focused ? palette.text : 'transparent',
           colorScheme: palette.dark ? 'dark' : 'light',
           fontFamily: typeScale.body.fontFamily,
           fontSize: typeScale.body.fontSize,
           outlineColor: palette.primary,
         }}
       />
+      {/* A browser may put the month first, so the day is spelt out over it. */}
+      {!focused && (
+        <View aria-hidden style={over.spelt}>
+          <Text tone={value === '' ? 'quiet' : 'text'} numberOfLines={1}>
+            {value === '' ? 'Choose' : formatDay(value)}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
+
+const over = StyleSheet.create({
+  spelt: { position: 'absolute', inset: 0, justifyContent: 'center', paddingLeft: 14, pointerEvents: 'none' },
+});

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { MenuItem } from '@/components/feedback/context';
@@ -63,6 +63,15 @@ export function SwipeActions({ actions, rowIdentity, children }: Props): ReactEl
       onSwipeableClose={() => setSwiped(null)}
     >
       {children}
+      {/* Takes the tap that ends a swipe, and the one that closes the row, so that neither opens it. */}
+      {open && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => swipeable.current?.close()}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </Swipeable>
   );
 }
