@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -12,7 +12,7 @@ import { Overlay } from './Overlay';
 
 interface Props {
   title: string;
-  /** Never rejects. */
+  /** Starts when the dialog opens, and never rejects. */
   work: (progress: Progress) => Promise<unknown>;
   onClosed: () => void;
 }
@@ -26,20 +26,17 @@ export function ProgressDialog({ title, work, onClosed }: Props): ReactElement {
   const [cancelling, setCancelling] = useState(false);
   const cancelled = useRef(false);
 
-  const start = useEffectEvent(async () => {
+  useEffect(() => {
     let drawnAt = -Infinity;
-    await work(async (done) => {
+    void work(async (done) => {
       if (performance.now() - drawnAt >= DRAW_EVERY_MS) {
         setShare(done);
         await new Promise((resolve) => setTimeout(resolve));
         drawnAt = performance.now();
       }
       if (cancelled.current) throw new Cancelled();
-    });
-    setShare(1);
-    setFinished(true);
-  });
-  useEffect(() => void start(), []);
+    }).then(() => setFinished(true));
+  }, [work]);
 
   function cancel(): void {
     cancelled.current = true;
