@@ -1,0 +1,63 @@
+import { html, trusted, type Html } from './html';
+
+/** Each stays legible from a black-and-white printer. */
+export const INK = { text: '#0f1f12', quiet: '#4d5a50', accent: '#166114', rule: '#c9d1ca' };
+
+// WebKit prints these pages on iOS and Chromium on Android, so the layout is tables and no fill carries meaning.
+const BASE_STYLE = `
+@page {
+  size: A4;
+  margin: 14mm;
+  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 7.5pt sans-serif; color: ${INK.quiet}; }
+}
+* { box-sizing: border-box; margin: 0; padding: 0; }
+html { background: #fff; -webkit-text-size-adjust: 100%; }
+body {
+  font: 9.5pt/1.45 -apple-system, Roboto, 'Segoe UI', Inter, Helvetica, Arial, sans-serif;
+  font-variant-ligatures: none;
+  color: ${INK.text};
+  word-wrap: break-word;
+}
+h1 { font-size: 22pt; line-height: 1.15; color: ${INK.accent}; }
+h2 { font-size: 8.5pt; font-weight: 600; color: ${INK.accent}; margin-bottom: 1mm; page-break-after: avoid; }
+table { width: 100%; border-collapse: collapse; }
+th, td { text-align: left; vertical-align: top; font-weight: inherit; }
+thead { display: table-header-group; }
+.rows th, .rows td { padding: 2.2mm 0 2.2mm 4mm; border-bottom: 0.5pt solid ${INK.rule}; }
+.rows th:first-child, .rows td:first-child { padding-left: 0; }
+.rows thead th { font-size: 8.5pt; font-weight: 600; white-space: nowrap; border-bottom: 1pt solid ${INK.text}; }
+.rows tr, .together { page-break-inside: avoid; }
+.rows tr.long { page-break-inside: auto; }
+.figure { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
+.typed { white-space: pre-wrap; word-break: break-word; }
+.quiet { color: ${INK.quiet}; }
+.strong { font-weight: 700; }
+`;
+
+interface PageParts {
+  title: string;
+  /** The app's own rules for this kind of page. Never users' text. */
+  style?: string;
+  body: Html;
+}
+
+/** A whole A4 page, ready to print. */
+export function printedPage({ title, style = '', body }: PageParts): string {
+  return html`<!doctype html>
+    <html lang="en-GB">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${title}</title>
+        ${trusted(`<style>${BASE_STYLE}${style}</style>`)}
+      </head>
+      <body>
+        ${body}
+      </body>
+    </html>`.markup;
+}
+
+/** Users' text with its line breaks and spaces kept, and with words too long for the page broken. */
+export function asTyped(text: string): Html | null {
+  return text === '' ? null : html`<div class="typed">${text}</div>`;
+}

@@ -1,0 +1,47 @@
+import type { PrintableDocument } from '@/domain/documents/types';
+import { formatDay } from '@/lib/common/format';
+import { html, type Html } from '@/lib/common/html';
+import { asTyped } from '@/lib/common/page';
+
+import type { Money } from './money';
+
+/** What the client does next. It stands beside the totals. */
+export function nextStep({ document, parties }: PrintableDocument): Html | null {
+  const { type, status, number, dueDate, settledOn } = document;
+  const { bankDetails, phone, email } = parties.business;
+  if (status === 'void') {
+    return html`<h2>Cancelled</h2>
+      <p>This ${type} no longer stands${type === 'invoice' && '. Please do not pay it'}.</p>`;
+  }
+  if (type === 'quote') {
+    if (status === 'accepted' || status === 'declined') return null;
+    return html`<h2>To go ahead</h2>
+      <p>Please get in touch by ${formatDay(dueDate)}.</p>
+      <div class="strong">${asTyped(phone)} ${asTyped(email)}</div>`;
+  }
+  const when =
+    status === 'paid'
+      ? `Paid in full${settledOn === null ? '' : ` on ${formatDay(settledOn)}`}. Thank you.`
+      : `Please pay by ${formatDay(dueDate)}.`;
+  return html`<h2>${status === 'paid' ? 'Payment' : 'How to pay'}</h2>
+    <p class="when">${when}</p>
+    ${asTyped(bankDetails)}
+    ${number !== null && html`<p>Payment reference: <span class="strong typed">${number}</span></p>`}`;
+}
+
+/** HMRC requires the words "reverse charge", and that it is clear who pays the VAT. */
+export function reverseChargeNotice({ document }: PrintableDocument, money: Money): Html | null {
+  if (!document.reverseCharge) return null;
+  return html`<p class="notice">
+    <span class="strong">VAT reverse charge: customer to pay the VAT to HMRC.</span><br />
+    The VAT of ${money(document.reverseChargeMinor)} is not in the total. VAT Act 1994 Section 55A applies.
+  </p>`;
+}
+
+export function wording(heading: string, text: string): Html | null {
+  if (text === '') return null;
+  return html`<div class="wording">
+    <h2>${heading}</h2>
+    ${asTyped(text)}
+  </div>`;
+}
