@@ -12,6 +12,7 @@ import type { Services } from '@/store/services';
 
 import { tariffFor } from './pricing';
 import { millisecondsNow } from './tracking';
+import { loadTripStart } from './tripStart';
 
 const LAST_OF_THE_DAY = Number.MAX_SAFE_INTEGER;
 
@@ -99,6 +100,7 @@ async function loadMeasure(services: Services): Promise<MeasureStatus> {
 export const {
   useMileageYearQuery,
   useTripsInfiniteQuery,
+  useTripStartQuery,
   useClaimBasisQuery,
   useMeasureQuery,
   useLocationRefusedQuery,
@@ -106,6 +108,7 @@ export const {
   endpoints: (build) => ({
     mileageYear: build.query(reading(loadMileageYear)),
     trips: build.infiniteQuery(paging(listTrips)),
+    tripStart: build.query(reading(loadTripStart)),
     claimBasis: build.query(reading(loadClaimBasis)),
     measure: build.query(reading(loadMeasure)),
     locationRefused: build.query(reading(({ locator }) => locator.isRefused())),

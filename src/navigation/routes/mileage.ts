@@ -1,10 +1,11 @@
+import type { GpsOutcome } from '@/features/mileage/tracking';
 import type { ScreensFor } from '@/navigation/types';
 import { TripFormScreen } from '@/screens/mileage/TripFormScreen';
 import { MileageRatesScreen } from '@/screens/mileage/MileageRatesScreen';
 
 export type MileageRoutes = {
-  TripForm: { tripId?: string; jobId?: string } | undefined;
-  MileageRates: undefined;
+  TripForm: { tripId?: string; jobId?: string; gps?: GpsOutcome } | undefined;
+  MileageRates: { year: number } | undefined;
 };
 
 export const mileageScreens: ScreensFor<MileageRoutes> = {

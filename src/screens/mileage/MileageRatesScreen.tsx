@@ -1,7 +1,23 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/Screen';
+import { Loaded } from '@/components/states/Loaded';
+import { followsUkRules } from '@/domain/common/currency';
+import { useMileageYearQuery } from '@/features/mileage/queries';
+import type { RouteProps } from '@/navigation/types';
 
-export function MileageRatesScreen(): ReactElement {
-  return <Screen title="MileageRates">{null}</Screen>;
+import { HmrcRates } from './HmrcRates';
+import { OwnRates } from './OwnRates';
+import { RATES_TITLE } from './RatesFrame';
+import { useChosenYear } from './useChosenYear';
+
+export function MileageRatesScreen({ route: { params } }: RouteProps<'MileageRates'>): ReactElement {
+  const [period, chooseYear] = useChosenYear(params?.year);
+  return (
+    <Loaded query={useMileageYearQuery(period.year)} screenTitle={RATES_TITLE}>
+      {(year) => {
+        const Rates = followsUkRules(year.tariff.currency) ? HmrcRates : OwnRates;
+        return <Rates key={year.period.year} year={year} onYearChange={chooseYear} />;
+      }}
+    </Loaded>
+  );
 }

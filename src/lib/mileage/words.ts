@@ -1,0 +1,36 @@
+import Big from 'big.js';
+
+import { followsUkRules, minorDigits } from '@/domain/common/currency';
+import type { Currency, Decimal } from '@/domain/common/types';
+import { distanceIn } from '@/domain/mileage/distance';
+import type { ClaimPart, DistanceUnit, Length } from '@/domain/mileage/types';
+import { formatMoney, formatNumber } from '@/lib/common/format';
+
+export const UNIT_LABELS: Record<DistanceUnit, string> = { mi: 'Miles', km: 'Km' };
+export const PER_UNIT: Record<DistanceUnit, string> = { mi: 'a mile', km: 'a km' };
+
+/** `1 mile`, `1,250.5 miles` or `20 km`. */
+export function formatDistance(distance: Decimal, unit: DistanceUnit): string {
+  return `${formatNumber(distance)} ${unit === 'km' ? 'km' : distance === '1' ? 'mile' : 'miles'}`;
+}
+
+/** A total, to a tenth. */
+export function formatLength(length: Length, unit: DistanceUnit): string {
+  return formatDistance(distanceIn(unit, length, 1), unit);
+}
+
+/** With at least the currency's decimals: `0.30` or `0.725`. */
+export function paddedRate(rate: Decimal, currency: Currency): Decimal {
+  return new Big(rate).toFixed(Math.max(minorDigits(currency), rate.split('.')[1]?.length ?? 0));
+}
+
+/** `55p`, `€0.30` or `$0.725`. */
+export function formatRate(rate: Decimal, currency: Currency): string {
+  if (followsUkRules(currency)) return `${formatNumber(new Big(rate).times(100).toFixed())}p`;
+  return formatMoney(0, currency).replace(/[\d.]+$/, formatNumber(paddedRate(rate, currency)));
+}
+
+/** `10 miles at 55p`. */
+export function formatPart({ distance, unit, rate }: ClaimPart, currency: Currency): string {
+  return `${formatDistance(distance, unit)} at ${formatRate(rate, currency)}`;
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/Card';
+import { Meter } from '@/components/Figures';
+import { Column, Fill, Inline } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { bandRoom } from '@/domain/mileage/claims';
+import { distanceIn, lengthOf } from '@/domain/mileage/distance';
+import type { Vehicle } from '@/domain/mileage/types';
+import type { MileageYear } from '@/features/mileage/queries';
+import { formatNumber } from '@/lib/common/format';
+import { VEHICLE_LABELS } from '@/lib/common/labels';
+import { formatDistance, formatLength, formatRate, PER_UNIT } from '@/lib/mileage/words';
+
+/** How far through its band a kind of vehicle is, if it has one. */
+export function BandCard({ year, vehicle }: { year: MileageYear; vehicle: Vehicle }): ReactElement | null {
+  const { unit, currency, vehicles } = year.tariff;
+  const rates = vehicles[vehicle];
+  const room = bandRoom(year.tariff, vehicle);
+  if (!rates?.band || room === null) return null;
+
+  const limit = lengthOf(rates.band.limit, unit);
+  const left = room - year.travelled[vehicle];
+  const progress = `${formatNumber(distanceIn(unit, limit - left, 1))} of ${formatDistance(rates.band.limit, unit)}`;
+  const [rate, rateAfter] = [rates.rate, rates.band.rateAfter].map((each) => formatRate(each, currency));
+  return (
+    <Card>
+      <Column gap="sm">
+        <Inline>
+          <Fill>
+            <Text variant="strong">{VEHICLE_LABELS[vehicle]}</Text>
+          </Fill>
+          <Text variant="label" tone="quiet" figures>
+            {progress}
+          </Text>
+        </Inline>
+        <Meter label={`${VEHICLE_LABELS[vehicle]}: ${progress}`} share={1 - left / limit} />
+        <Text variant="small" tone="quiet">
+          {left > 0
+            ? `${formatLength(left, unit)} left at ${rate}, then ${rateAfter} ${PER_UNIT[unit]}`
+            : `The rest of the year is at ${rateAfter} ${PER_UNIT[unit]}`}
+        </Text>
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/Notice';
+import { measuredDistance } from '@/domain/mileage/distance';
+import type { DistanceUnit } from '@/domain/mileage/types';
+import { useAction } from '@/features/common/hooks';
+import { openLocationSettings, type GpsOutcome } from '@/features/mileage/tracking';
+import { formatDistance } from '@/lib/mileage/words';
+
+const WHY_NOT_STARTED = {
+  refused: 'This app is not allowed to use your location, so enter the distance yourself.',
+  approximate:
+    'Only your approximate location is allowed, which is too rough to measure with. Enter the distance yourself.',
+  off: 'Location is turned off on this phone. Turn it on and try again, or enter the distance yourself.',
+};
+
+export function GpsNotice({ outcome, unit }: { outcome: GpsOutcome; unit: DistanceUnit }): ReactElement {
+  const openSettings = useAction(openLocationSettings);
+  if (typeof outcome === 'string') {
+    const action = outcome === 'off' ? undefined : { label: 'Open settings', onPress: openSettings };
+    return (
+      <Notice tone="warning" action={action}>
+        {WHY_NOT_STARTED[outcome]}
+      </Notice>
+    );
+  }
+
+  const distance = formatDistance(measuredDistance(outcome.metres, unit), unit);
+  if (outcome.doubt === null)
+    return <Notice>{`GPS measured ${distance}. Check the trip, then save it.`}</Notice>;
+  const seen = outcome.metres > 0 ? `only saw ${distance} of the trip` : 'missed the trip';
+  const why =
+    outcome.doubt === 'noMovement' ? 'GPS saw no travel.' : `Measuring was interrupted, and ${seen}.`;
+  return <Notice tone="warning">{`${why} Enter the distance yourself.`}</Notice>;
+}

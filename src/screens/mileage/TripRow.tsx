@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import Bike from 'lucide-react-native/icons/bike';
+import Motorbike from 'lucide-react-native/icons/motorbike';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Trash from 'lucide-react-native/icons/trash';
+import Van from 'lucide-react-native/icons/van';
+import type { ReactElement } from 'react';
+
+import type { Glyph } from '@/components/Icon';
+import { Row } from '@/components/list/Row';
+import type { Currency } from '@/domain/common/types';
+import type { Trip, Vehicle } from '@/domain/mileage/types';
+import { useBusiness } from '@/features/business/queries';
+import { dotted, formatDay, formatMoney } from '@/lib/common/format';
+import { formatDistance, formatPart } from '@/lib/mileage/words';
+import type { Navigation } from '@/navigation/types';
+
+import { useTripActions } from './useTripActions';
+
+const VEHICLE_ICONS: Record<Vehicle, Glyph> = { carVan: Van, motorcycle: Motorbike, bicycle: Bike };
+
+function howFar({ claimParts, distance, unit, returnTrip }: Trip, currency: Currency): string {
+  if (claimParts.length > 1) return claimParts.map((part) => formatPart(part, currency)).join(' + ');
+  return `${formatDistance(distance, unit)}${returnTrip ? ' each way' : ''}`;
+}
+
+interface Props {
+  trip: Trip & { jobName?: string | null };
+  /** In a job's section. Otherwise it is under a month's heading, which gives the year. */
+  grouped?: boolean;
+}
+
+export function TripRow({ trip, grouped }: Props): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const { currency } = useBusiness();
+  const { repeat, remove } = useTripActions();
+  const edit = (): void => navigation.navigate('TripForm', { tripId: trip.id });
+  const title = trip.toText || trip.purpose || trip.jobName || 'Trip';
+  const day = grouped ? formatDay(trip.date) : formatDay(trip.date).slice(0, -5);
+  const about = [trip.jobName, trip.purpose].find((words) => words && words !== title);
+
+  return (
+    <Row
+      grouped={grouped}
+      icon={VEHICLE_ICONS[trip.vehicle]}
+      title={title}
+      detail={dotted(day, howFar(trip, currency), trip.claimParts.length < 2 && about)}
+      amount={formatMoney(trip.claimMinor, currency)}
+      pill={trip.claimParts.length === 0 ? { label: 'No rate', tone: 'warning' } : undefined}
+      onPress={edit}
+      actions={[
+        { label: 'Repeat today', icon: Repeat, onPress: () => repeat(trip.id) },
+        { label: 'Edit', icon: Pencil, onPress: edit },
+        { label: 'Delete', icon: Trash, danger: true, onPress: () => remove(trip.id) },
+      ]}
+    />
+  );
+}
