@@ -39,7 +39,7 @@ export async function openRecords(connection: Connection): Promise<Records> {
     throw error;
   }
 
-  const repos = createRepos(databaseOn(connection));
+  const repos = createRepos(databaseOn(connection), connection);
   const listeners = new Set<() => void>();
   let queue: Promise<unknown> = Promise.resolve();
 

@@ -1,6 +1,7 @@
 import { backupRepos, type BackupRepos } from './backup';
 import { BusinessRepo } from './business/BusinessRepo';
 import { ClientsRepo } from './clients/ClientsRepo';
+import type { Connection } from './common/connection';
 import type { Database } from './common/sql';
 import { costingRepos, type CostingRepos } from './costing';
 import { documentRepos, type DocumentRepos } from './documents';
@@ -17,12 +18,12 @@ export interface Repos
   jobs: JobsRepo;
 }
 
-export function createRepos(db: Database): Repos {
+export function createRepos(db: Database, connection: Connection): Repos {
   return {
     business: new BusinessRepo(db),
     clients: new ClientsRepo(db),
     jobs: new JobsRepo(db),
-    ...backupRepos(db),
+    ...backupRepos(connection),
     ...costingRepos(db),
     ...documentRepos(db),
     ...exportRepos(db),

@@ -1,0 +1,30 @@
+import type { Day } from '@/domain/common/types';
+
+/** What a set of records comes to, in the builder's terms. */
+export interface Holdings {
+  businessName: string;
+  clients: number;
+  jobs: number;
+  documents: number;
+  receipts: number;
+  trips: number;
+}
+
+export interface TableShape {
+  name: string;
+  columns: string[];
+  rows: number;
+}
+
+/** A backup's account of itself, which every other part of the file is checked against. */
+export interface Manifest {
+  app: 'builder-invoicing';
+  /** The format of the database that the records came from. */
+  format: number;
+  madeOn: Day;
+  holdings: Holdings;
+  /** Parents before their children. Each part is the name of an entry that holds some of the rows. */
+  tables: (TableShape & { parts: string[] })[];
+  /** The photos and logos, under their stored paths. */
+  files: string[];
+}
