@@ -29,6 +29,8 @@ export interface RowProps {
   onPress?: Task;
   /** Offered by a swipe, and in a dots menu so that they can be found. */
   actions?: MenuItem[];
+  /** Names the dots menu, where several rows have the same title. */
+  menuTitle?: string;
   /** Inside a `Group`, which draws the card. */
   grouped?: boolean;
 }
@@ -40,6 +42,7 @@ const NARROW = 340;
 export function Row(props: RowProps): ReactElement {
   const { title, detail, icon, iconTone, leading, amount, amountTone, pill, onPress, actions, grouped } =
     props;
+  const { menuTitle = title } = props;
   const styles = useStyles();
   const { showMenu } = useFeedback();
   const { width, fontScale } = useWindowDimensions();
@@ -90,8 +93,8 @@ export function Row(props: RowProps): ReactElement {
         <IconButton
           icon={EllipsisVertical}
           tone="quiet"
-          label={`Options for ${title}`}
-          onPress={() => showMenu(title, actions)}
+          label={`Options for ${menuTitle}`}
+          onPress={() => showMenu(menuTitle, actions)}
         />
       )}
     </View>

@@ -16,5 +16,8 @@ export async function printDocument(services: Services, printable: PrintableDocu
   const { currency } = await services.records.read(({ business }) => business.get());
   const logo = await inlineLogo(services, printable.parties.business.logoUri);
   const page = documentPage(printable, { storedIn: currency, logo });
-  return services.printer.print(page, `${SHARED_FOLDERS.documents}/${safeFileName(documentTitle(printable))}`);
+  return services.printer.print(
+    page,
+    `${SHARED_FOLDERS.documents}/${safeFileName(documentTitle(printable))}`,
+  );
 }
