@@ -3,18 +3,23 @@ import { html, trusted, type Html } from './html';
 /** Each stays legible from a black-and-white printer. */
 export const INK = { text: '#0f1f12', quiet: '#4d5a50', accent: '#166114', rule: '#c9d1ca' };
 
+const FONTS = "-apple-system, Roboto, 'Segoe UI', Inter, Helvetica, Arial, sans-serif";
+
 // WebKit prints these pages on iOS and Chromium on Android, so the layout is tables and no fill carries meaning.
 const BASE_STYLE = `
 @page {
   size: A4;
   margin: 14mm;
-  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 7.5pt sans-serif; color: ${INK.quiet}; }
+  font: 7.5pt ${FONTS};
+  color: ${INK.quiet};
+  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); }
 }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { background: #fff; -webkit-text-size-adjust: 100%; }
 body {
-  font: 9.5pt/1.45 -apple-system, Roboto, 'Segoe UI', Inter, Helvetica, Arial, sans-serif;
+  font: 9.5pt/1.4 ${FONTS};
   font-variant-ligatures: none;
+  text-rendering: geometricPrecision;
   color: ${INK.text};
   word-wrap: break-word;
 }
@@ -23,7 +28,7 @@ h2 { font-size: 8.5pt; font-weight: 600; color: ${INK.accent}; margin-bottom: 1m
 table { width: 100%; border-collapse: collapse; }
 th, td { text-align: left; vertical-align: top; font-weight: inherit; }
 thead { display: table-header-group; }
-.rows th, .rows td { padding: 2.2mm 0 2.2mm 4mm; border-bottom: 0.5pt solid ${INK.rule}; }
+.rows th, .rows td { padding: 1.9mm 0 1.9mm 4mm; border-bottom: 0.5pt solid ${INK.rule}; }
 .rows th:first-child, .rows td:first-child { padding-left: 0; }
 .rows thead th { font-size: 8.5pt; font-weight: 600; white-space: nowrap; border-bottom: 1pt solid ${INK.text}; }
 .rows tr, .together { page-break-inside: avoid; }
@@ -39,17 +44,25 @@ interface PageParts {
   /** The app's own rules for this kind of page. Never users' text. */
   style?: string;
   body: Html;
+  /** A few words for the foot of each sheet, beside its page number. Only Chromium prints either. */
+  foot?: string;
+}
+
+/** Every character is written as its code, so that none can end the string or the style sheet. */
+function footStyle(foot: string): string {
+  const escaped = [...foot].map((character) => `\\${character.codePointAt(0)?.toString(16)} `).join('');
+  return `@page { @bottom-left { content: '${escaped}'; } }`;
 }
 
 /** A whole A4 page, ready to print. */
-export function printedPage({ title, style = '', body }: PageParts): string {
+export function printedPage({ title, style = '', body, foot = '' }: PageParts): string {
   return html`<!doctype html>
     <html lang="en-GB">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
-        ${trusted(`<style>${BASE_STYLE}${style}</style>`)}
+        ${trusted(`<style>${BASE_STYLE}${footStyle(foot)}${style}</style>`)}
       </head>
       <body>
         ${body}

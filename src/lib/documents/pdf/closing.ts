@@ -11,7 +11,7 @@ export function nextStep({ document, parties }: PrintableDocument): Html | null 
   const { bankDetails, phone, email } = parties.business;
   if (status === 'void') {
     return html`<h2>Cancelled</h2>
-      <p>This ${type} no longer stands${type === 'invoice' && '. Please do not pay it'}.</p>`;
+      <p>${type === 'invoice' ? 'Please do not pay this invoice.' : 'This quote no longer stands.'}</p>`;
   }
   if (type === 'quote') {
     if (status === 'accepted' || status === 'declined') return null;

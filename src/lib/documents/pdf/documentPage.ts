@@ -1,5 +1,5 @@
 import type { Currency } from '@/domain/common/types';
-import type { PrintableDocument } from '@/domain/documents/types';
+import type { Document, PrintableDocument } from '@/domain/documents/types';
 import { html } from '@/lib/common/html';
 import { DOCUMENT_TYPE_LABELS } from '@/lib/common/labels';
 import { printedPage } from '@/lib/common/page';
@@ -18,10 +18,13 @@ interface Options {
   logo: string | null;
 }
 
+function nameOf({ type, number }: Document): string {
+  return number === null ? `Draft ${type}` : `${DOCUMENT_TYPE_LABELS[type]} ${number}`;
+}
+
 /** `Invoice INV-0001 O'Neill & Sons`, or `Draft invoice O'Neill & Sons`. */
-export function documentTitle({ document: { type, number }, parties }: PrintableDocument): string {
-  const name = number === null ? `Draft ${type}` : `${DOCUMENT_TYPE_LABELS[type]} ${number}`;
-  return `${name} ${parties.client.name}`;
+export function documentTitle({ document, parties }: PrintableDocument): string {
+  return `${nameOf(document)} ${parties.client.name}`;
 }
 
 /** A quote or invoice as the HTML that is printed to its PDF. */
@@ -30,6 +33,7 @@ export function documentPage(printable: PrintableDocument, { storedIn, logo }: O
   const money = moneyAsIssued(storedIn, parties.currency);
   return printedPage({
     title: documentTitle(printable),
+    foot: nameOf(document),
     style: DOCUMENT_STYLE,
     body: html`${letterhead(printable, logo)} ${particulars(printable)} ${linesTable(printable, money)}
       <div class="closing together">

@@ -9,30 +9,30 @@ const STAMPS: Partial<Record<DocumentStatus, string>> = { draft: 'DRAFT', paid: 
 
 const plain = (text: string): string => text.toLowerCase().replace(/[\s,]+/g, ' ');
 
-/** The business on the left, and what the document is on the right. */
+/** The logo, or else the business's name, and what the document is. */
 export function letterhead({ document, parties }: PrintableDocument, logo: string | null): Html {
-  const { name, ownerName, address, phone, email, vatNumber, utr } = parties.business;
   const stamp = STAMPS[document.status];
-  const showsVatNumber = document.vatRegistered && vatNumber !== '';
-  return html`<table class="columns letterhead">
+  const brand = logo === null ? asTyped(parties.business.name) : html`<img alt="" src="${logo}" />`;
+  return html`<table class="letterhead">
     <tr>
-      <td class="business">
-        ${logo !== null && html`<img class="logo" alt="" src="${logo}" />`}
-        <div class="name">${asTyped(name)}</div>
-        <div class="quiet">
-          ${plain(ownerName) !== plain(name) && asTyped(ownerName)} ${asTyped(address)}
-          ${asTyped([phone, email].filter(Boolean).join(' · '))}
-          ${showsVatNumber && asTyped(`${taxLabel(parties.currency)} number ${vatNumber}`)}
-          ${document.cisRate !== null && utr !== '' && asTyped(`UTR ${utr}`)}
-        </div>
-      </td>
+      <td class="brand">${brand}</td>
+      ${stamp !== undefined && html`<td><div class="stamp ${document.status}">${stamp}</div></td>`}
       <td class="title">
         <h1>${DOCUMENT_TYPE_LABELS[document.type]}</h1>
-        <div class="number">${asTyped(document.number ?? '')}</div>
-        ${stamp !== undefined && html`<div class="stamp ${document.status}">${stamp}</div>`}
+        ${document.number !== null && html`<div class="number">${document.number}</div>`}
       </td>
     </tr>
   </table>`;
+}
+
+function sender({ document, parties }: PrintableDocument): Html {
+  const { name, ownerName, address, phone, email, vatNumber, utr } = parties.business;
+  const showsVatNumber = document.vatRegistered && vatNumber !== '';
+  return html`<h2>From</h2>
+    <div class="strong">${asTyped(name)}</div>
+    ${plain(ownerName) !== plain(name) && asTyped(ownerName)} ${[address, phone, email].map(asTyped)}
+    ${showsVatNumber && asTyped(`${taxLabel(parties.currency)} number ${vatNumber}`)}
+    ${document.cisRate !== null && utr !== '' && asTyped(`UTR ${utr}`)}`;
 }
 
 function datesOf({ type, issueDate, workDate, dueDate }: Document): [string, string][] {
@@ -49,40 +49,43 @@ function datesOf({ type, issueDate, workDate, dueDate }: Document): [string, str
   ];
 }
 
-/** Who it is for, which job it is about, and its dates. */
+/** Who it is from and for, its dates, and which job it is about. */
 export function particulars(printable: PrintableDocument): Html {
   const { document, parties, sourceQuoteNumber, correctsNumber } = printable;
   const { client, job } = parties;
   const clientAddress = client.address || job.siteAddress;
+  const hasOwnSite = job.siteAddress !== '' && plain(job.siteAddress) !== plain(clientAddress);
   const facts: [string, string | null][] = [
     ...datesOf(document),
     ['Quote', sourceQuoteNumber],
     ['Replaces', correctsNumber],
   ];
   return html`<table class="columns particulars">
-    <tr>
-      <td>
-        <h2>${document.type === 'quote' ? 'Prepared for' : 'Bill to'}</h2>
-        <div class="strong">${asTyped(client.name)}</div>
-        ${asTyped(clientAddress)}
-      </td>
-      <td>
-        <h2>Job</h2>
-        <div class="strong">${asTyped(job.name)}</div>
-        ${plain(job.siteAddress) !== plain(clientAddress) && asTyped(job.siteAddress)}
-      </td>
-      <td class="facts">
-        <table>
-          ${facts.map(
-            ([label, value]) =>
-              value !== null &&
-              html`<tr>
-                <th class="quiet">${label}</th>
-                <td>${asTyped(value)}</td>
-              </tr>`,
-          )}
-        </table>
-      </td>
-    </tr>
-  </table>`;
+      <tr>
+        <td>${sender(printable)}</td>
+        <td>
+          <h2>${document.type === 'quote' ? 'Prepared for' : 'Bill to'}</h2>
+          <div class="strong">${asTyped(client.name)}</div>
+          ${asTyped(clientAddress)}
+          ${
+            hasOwnSite &&
+            html`<h2 class="site">Site</h2>
+              ${asTyped(job.siteAddress)}`
+          }
+        </td>
+        <td class="facts">
+          <table>
+            ${facts.map(
+              ([label, value]) =>
+                value !== null &&
+                html`<tr>
+                  <th class="quiet">${label}</th>
+                  <td>${asTyped(value)}</td>
+                </tr>`,
+            )}
+          </table>
+        </td>
+      </tr>
+    </table>
+    <div class="job">${asTyped(job.name)}</div>`;
 }

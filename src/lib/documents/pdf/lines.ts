@@ -5,7 +5,7 @@ import { html, type Html } from '@/lib/common/html';
 import { LINE_KIND_LABELS } from '@/lib/common/labels';
 import { asTyped } from '@/lib/common/page';
 
-import type { Money } from './money';
+import { taxWord, type Money } from './money';
 
 /** Only a short row is kept whole. Moving a long one to the next page would leave a hole behind it. */
 function isLong({ description }: LineItem): boolean {
@@ -15,7 +15,7 @@ function isLong({ description }: LineItem): boolean {
 export function linesTable({ document, parties, lines }: PrintableDocument, money: Money): Html {
   const { vatRegistered, taxRate, cisRate } = document;
   const tax = taxLabel(parties.currency);
-  const noTax = tax === 'VAT' ? 'No VAT' : 'No tax';
+  const noTax = `No ${taxWord(parties.currency)}`;
   const hasUnits = lines.some((line) => line.unit !== '');
   // A contractor checks the deduction against the labour lines.
   const showsKind = cisRate !== null;

@@ -1,3 +1,4 @@
+import { followsUkRules } from '@/domain/common/currency';
 import { atFaceValue } from '@/domain/common/faceValue';
 import { toMajor } from '@/domain/common/money';
 import type { Currency, Minor } from '@/domain/common/types';
@@ -14,4 +15,9 @@ export function moneyAsIssued(storedIn: Currency, issuedIn: Currency): Money {
     const digits = formatNumber(toMajor(Math.abs(amount), storedIn));
     return formatMoney(Math.sign(amount), issuedIn).replace(/[\d.]+$/, digits);
   };
+}
+
+/** The tax's name in the middle of a sentence. */
+export function taxWord(currency: Currency): string {
+  return followsUkRules(currency) ? 'VAT' : 'tax';
 }

@@ -1,11 +1,11 @@
 import { taxLabel } from '@/domain/common/currency';
 import { sumOf } from '@/domain/common/money';
 import type { Minor } from '@/domain/common/types';
-import type { LineItem, PrintableDocument } from '@/domain/documents/types';
+import type { Document, LineItem, PrintableDocument } from '@/domain/documents/types';
 import { formatDay } from '@/lib/common/format';
 import { html, type Html } from '@/lib/common/html';
 
-import type { Money } from './money';
+import { taxWord, type Money } from './money';
 
 interface Sum {
   label: string;
@@ -21,7 +21,7 @@ function taxSums({ document, parties, lines }: PrintableDocument, money: Money):
   const part = taxed === document.subtotalMinor ? '' : ` on ${money(taxed)}`;
   const label = `${taxLabel(parties.currency)} at ${document.taxRate}%${part}`;
   return document.reverseCharge
-    ? [{ label: `${label} (reverse charge, not added)`, amount: document.reverseChargeMinor, look: 'aside' }]
+    ? [{ label: `${label} (not added)`, amount: document.reverseChargeMinor, look: 'aside' }]
     : [{ label, amount: document.taxMinor }];
 }
 
@@ -33,36 +33,37 @@ function cisSums({ document, lines }: PrintableDocument, money: Money): Sum[] {
   ];
 }
 
-function closingSums({ document, payments }: PrintableDocument): Sum[] {
-  const { type, status, totalMinor, paidMinor } = document;
-  if (payments.length === 0) {
-    const isDue = type === 'invoice' && status !== 'void';
-    return [{ label: isDue ? 'Total due' : 'Total', amount: totalMinor }];
-  }
+function paymentSums({ document, payments }: PrintableDocument): Sum[] {
+  if (payments.length === 0) return [];
   return [
-    { label: 'Total', amount: totalMinor, look: 'total' },
+    { label: 'Total', amount: document.totalMinor, look: 'total' },
     ...payments.map(({ date, amountMinor }) => ({ label: `Paid ${formatDay(date)}`, amount: -amountMinor })),
-    { label: 'Balance due', amount: totalMinor - paidMinor },
   ];
 }
 
-/** From the subtotal down to the one figure that matters, which is the last row. */
+function resultOf({ type, status, totalMinor, paidMinor }: Document): Sum {
+  if (type === 'quote' || status === 'void') return { label: 'Total', amount: totalMinor };
+  return { label: paidMinor === 0 ? 'Total due' : 'Balance due', amount: totalMinor - paidMinor };
+}
+
+/** From the subtotal down to the one figure that matters. */
 export function totalsTable(printable: PrintableDocument, money: Money): Html {
   const { document, parties } = printable;
   const adjustments = [...taxSums(printable, money), ...cisSums(printable, money)];
-  const tax = taxLabel(parties.currency) === 'VAT' ? 'VAT' : 'tax';
   const subtotal: Sum = {
-    label: document.vatRegistered ? `Subtotal before ${tax}` : 'Subtotal',
+    label: document.vatRegistered ? `Subtotal before ${taxWord(parties.currency)}` : 'Subtotal',
     amount: document.subtotalMinor,
   };
-  const sums = [...(adjustments.length > 0 ? [subtotal] : []), ...adjustments, ...closingSums(printable)];
-  return html`<table class="totals">
-    ${sums.map(
-      ({ label, amount, look }) =>
-        html`<tr class="${look ?? null}">
-          <th>${label}</th>
-          <td class="figure">${money(amount)}</td>
-        </tr>`,
-    )}
-  </table>`;
+  const sums = [...(adjustments.length > 0 ? [subtotal] : []), ...adjustments, ...paymentSums(printable)];
+  const row = ({ label, amount, look }: Sum): Html =>
+    html`<tr class="${look ?? null}">
+      <th>${label}</th>
+      <td class="figure">${money(amount)}</td>
+    </tr>`;
+  return html`<table class="sums">
+      ${sums.map(row)}
+    </table>
+    <table class="result">
+      ${row(resultOf(document))}
+    </table>`;
 }
