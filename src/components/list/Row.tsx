@@ -78,10 +78,11 @@ export function Row(props: RowProps): ReactElement {
     </>
   );
   const bodyStyle = [styles.body, actions && styles.beforeDots];
-  const row = (
+  // In a browser, the mouse ends a swipe with a click, which must not open the row.
+  const row = (swiped = false): ReactElement => (
     <View style={styles.row}>
       {onPress ? (
-        <Tappable onPress={onPress} aria-label={spoken} style={bodyStyle}>
+        <Tappable onPress={() => !swiped && onPress()} aria-label={spoken} style={bodyStyle}>
           {body}
         </Tappable>
       ) : (
@@ -107,7 +108,7 @@ export function Row(props: RowProps): ReactElement {
           {row}
         </SwipeActions>
       ) : (
-        row
+        row()
       )}
     </View>
   );

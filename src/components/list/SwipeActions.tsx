@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { MenuItem } from '@/components/feedback/context';
@@ -13,7 +13,7 @@ interface Props {
   actions: MenuItem[];
   /** A list reuses a row's view for another record, and it must not arrive open. */
   rowIdentity: string;
-  children: ReactNode;
+  children: (open: boolean) => ReactNode;
 }
 
 const ACTION_WIDTH = 76;
@@ -62,16 +62,7 @@ export function SwipeActions({ actions, rowIdentity, children }: Props): ReactEl
       onSwipeableOpenStartDrag={() => setSwiped(rowIdentity)}
       onSwipeableClose={() => setSwiped(null)}
     >
-      {children}
-      {/* Takes the tap that ends a swipe, and the one that closes the row, so that neither opens it. */}
-      {open && (
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => swipeable.current?.close()}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {children(open)}
     </Swipeable>
   );
 }

@@ -1,0 +1,43 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { storedTables } from '@/data/backup/schema';
+import type { Progress } from '@/domain/common/progress';
+import { chooseBackup, restore } from '@/features/backup/restore';
+
+import { scratchFolder } from './scratch';
+import type { TestServices } from './services';
+
+export const unwatched: Progress = async () => undefined;
+
+/** Every row of every table. */
+export async function allRows({ records, connection }: TestServices) {
+  return records.read(async () => {
+    const tables: Record<string, unknown[]> = {};
+    for (const { name, key } of await storedTables(connection)) {
+      tables[name] = await connection.query(`SELECT * FROM ${name} ORDER BY ${key.join()}`, []);
+    }
+    return structuredClone(tables);
+  });
+}
+
+/** Every stored photo and logo, with its content. */
+export async function allPictures({ files }: TestServices) {
+  const pictures: Record<string, string | null> = {};
+  for (const folder of ['receipts', 'logos', 'restoring']) {
+    for (const { path } of await files.list(folder)) pictures[path] = await files.readBase64(path);
+  }
+  return pictures;
+}
+
+export function fileHolding(content: Uint8Array | string, name = 'backup (1).bin') {
+  const file = join(scratchFolder(), name);
+  writeFileSync(file, content);
+  return file;
+}
+
+export async function restoreFrom(services: TestServices, file: string, progress = unwatched) {
+  services.files.nextPick = file;
+  const archive = (await chooseBackup(services))!;
+  await restore(services, archive, progress).finally(() => archive.close());
+}
