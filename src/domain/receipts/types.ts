@@ -21,6 +21,33 @@ export interface Receipt {
   createdAt: Instant;
 }
 
+/** What the form sets. */
+export type ReceiptDetails = Omit<Receipt, 'id' | 'taxReclaimable' | 'imageUri' | 'ocrText' | 'createdAt'>;
+
+/** What a row shows. */
+export type ReceiptSummary = Pick<
+  Receipt,
+  'id' | 'supplier' | 'date' | 'totalMinor' | 'category' | 'isRefund' | 'imageUri'
+> & { jobName?: string | null };
+
+export interface ListedReceipt extends ReceiptSummary {
+  /** The total of all its month's receipts that pass the same filter, less refunds. */
+  monthTotalMinor: Minor;
+}
+
+export interface ReceiptFilter {
+  search: string;
+  category?: Category;
+  /** Null is for receipts with no job. */
+  jobId?: Id | null;
+}
+
+/** All that is needed to undo a delete. */
+export interface DeletedReceipt {
+  receipt: Receipt;
+  materialIds: Id[];
+}
+
 /** One line of recognised text with its box, in pixels from the picture's top left. */
 export interface RecognisedLine {
   text: string;

@@ -1,3 +1,14 @@
+// Triggers keep the month totals and the list of loose photos right, whichever code writes a receipt.
+const COUNT_NEW = `
+  INSERT INTO receipt_months VALUES (substr(new.date, 1, 7), iif(new.is_refund, -1, 1) * new.total_minor)
+    ON CONFLICT DO UPDATE SET spent_minor = spent_minor + excluded.spent_minor;
+  DELETE FROM loose_photos WHERE path = new.image_uri;`;
+
+const FORGET_OLD = `
+  UPDATE receipt_months SET spent_minor = spent_minor - iif(old.is_refund, -1, 1) * old.total_minor
+    WHERE month = substr(old.date, 1, 7);
+  INSERT INTO loose_photos (path) SELECT old.image_uri WHERE old.image_uri IS NOT NULL ON CONFLICT DO NOTHING;`;
+
 export const RECEIPTS = `
 CREATE TABLE receipts (
   id TEXT PRIMARY KEY,
@@ -15,4 +26,22 @@ CREATE TABLE receipts (
 ) STRICT;
 CREATE INDEX receipts_by_date ON receipts (date, created_at, is_refund, total_minor, tax_minor, category);
 CREATE INDEX receipts_by_job ON receipts (job_id, date, created_at, is_refund, total_minor, tax_minor, tax_reclaimable, category);
+CREATE INDEX receipts_by_category ON receipts (category, date, created_at, is_refund, total_minor);
+CREATE INDEX receipts_by_supplier ON receipts (supplier COLLATE NOCASE, created_at);
+
+CREATE TABLE receipt_months (month TEXT PRIMARY KEY, spent_minor INTEGER NOT NULL) STRICT, WITHOUT ROWID;
+
+CREATE TABLE receipt_words (
+  month TEXT NOT NULL,
+  word TEXT NOT NULL,
+  rowids TEXT NOT NULL,
+  PRIMARY KEY (month, word)
+) STRICT, WITHOUT ROWID;
+
+CREATE TABLE loose_photos (turn INTEGER PRIMARY KEY AUTOINCREMENT, path TEXT NOT NULL UNIQUE) STRICT;
+
+CREATE TRIGGER receipt_added AFTER INSERT ON receipts BEGIN ${COUNT_NEW} END;
+CREATE TRIGGER receipt_removed AFTER DELETE ON receipts BEGIN ${FORGET_OLD} END;
+CREATE TRIGGER receipt_changed AFTER UPDATE OF date, total_minor, is_refund, image_uri ON receipts
+BEGIN ${FORGET_OLD} ${COUNT_NEW} END;
 `;

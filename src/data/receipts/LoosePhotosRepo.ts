@@ -1,0 +1,38 @@
+import { eq, inArray, lte, max, sql } from 'drizzle-orm';
+
+import { firstOf, type Database } from '@/data/common/sql';
+import type { StoredPath } from '@/domain/common/types';
+
+import { loosePhotos } from './tables';
+
+/**
+ * The photos to clear away, so that no folder ever has to be listed. A path is put here before its file is
+ * written. Triggers take it off when a receipt names it, and put it back when that receipt lets go of it.
+ */
+export class LoosePhotosRepo {
+  constructor(private readonly db: Database) {}
+
+  /** Each must be a new path, which no receipt names. */
+  async expect(paths: readonly StoredPath[]): Promise<void> {
+    await this.db.run(
+      sql`insert or replace into ${loosePhotos} (path) select value from json_each(${JSON.stringify(paths)})`,
+    );
+  }
+
+  async has(path: StoredPath): Promise<boolean> {
+    return (await this.db.$count(loosePhotos, eq(loosePhotos.path, path))) > 0;
+  }
+
+  async lastTurn(): Promise<number | null> {
+    return (await firstOf(this.db.select({ turn: max(loosePhotos.turn) }).from(loosePhotos)))?.turn ?? null;
+  }
+
+  async upTo(turn: number, limit: number): Promise<StoredPath[]> {
+    const rows = await this.db.select().from(loosePhotos).where(lte(loosePhotos.turn, turn)).limit(limit);
+    return rows.map((row) => row.path);
+  }
+
+  async forget(paths: StoredPath[]): Promise<void> {
+    await this.db.delete(loosePhotos).where(inArray(loosePhotos.path, paths));
+  }
+}

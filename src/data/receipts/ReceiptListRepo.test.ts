@@ -1,0 +1,98 @@
+import fc from 'fast-check';
+
+import { monthOf } from '@/domain/common/days';
+import { sumOf } from '@/domain/common/money';
+import { spentOn } from '@/domain/receipts/rules';
+import { CATEGORIES, type ReceiptFilter } from '@/domain/receipts/types';
+import { deleteReceipt, saveReceipt } from '@/features/receipts/actions';
+import { addReceipt, receiptDetails } from '@testing/receipts';
+import { addJob, servicesFor, type TestServices } from '@testing/services';
+
+import { receipts, receiptWords } from './tables';
+
+const list = (services: TestServices, filter: ReceiptFilter, offset = 0, limit = 100) =>
+  services.records.read(({ receiptList }) => receiptList.list(filter, { offset, limit }));
+
+it.each([
+  ['screw', ['Screwfix', 'B&Q']],
+  ['SCREWFIX', ['Screwfix']],
+  ['b & q', ['B&Q']],
+  ['bq', ['B&Q']],
+  ['oneill cafe', ['O’Neill Café']],
+  ['£42,50', ['Screwfix']],
+  ['1250.00', ['B&Q']],
+  ['wood scr', ['B&Q']],
+  ['wood s', ['B&Q']],
+  ['constructor', ['O’Neill Café']],
+  ['木材', ['木材店']],
+  ['wood cement', []],
+  [`"'); drop table receipts; --%_`, []],
+])('finds %s in suppliers and recognised text', async (search, suppliers) => {
+  const services = await servicesFor();
+  await addReceipt(services, { supplier: '木材店' });
+  await addReceipt(services, { supplier: 'O’Neill Café', photoText: 'CONSTRUCTOR BREAKFAST' });
+  await addReceipt(services, { supplier: 'B&Q', photoText: 'WOOD SCREWS 1,250.00' });
+  await addReceipt(services, { supplier: 'Screwfix', photoText: 'CEMENT QTY 2 BAG\nTOTAL £42.50' });
+  expect((await list(services, { search })).map((row) => row.supplier)).toEqual(suppliers);
+});
+
+it('agrees with a plain scan on rows, pages and month totals, after any saves, edits and deletes', async () => {
+  const words = fc.subarray(['sand', 'sandpaper', 'cement', 'diesel']).map((some) => some.join(' '));
+  const step = fc.record({
+    id: fc.constantFrom(...'abcdefghijkl'),
+    remove: fc.nat(4).map((roll) => roll === 0),
+    onJob: fc.boolean(),
+    details: fc.record({
+      supplier: words,
+      date: fc.constantFrom('2026-11-30', '2026-12-01', '2026-12-31', '2027-01-01'),
+      totalMinor: fc.nat(10_000),
+      category: fc.constantFrom(...CATEGORIES.slice(0, 2)),
+      isRefund: fc.boolean(),
+    }),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), words, async (steps, search) => {
+      const services = await servicesFor();
+      const job = await addJob(services);
+      for (const { id, remove, onJob, details } of steps) {
+        await saveReceipt(services, id, receiptDetails(services, { ...details, jobId: onJob ? job : null }));
+        if (remove) await deleteReceipt(services, id);
+      }
+      const all = await services.db.select().from(receipts);
+      all.sort((a, b) => (b.date + b.createdAt).localeCompare(a.date + a.createdAt));
+
+      for (const jobId of [undefined, null, job]) {
+        for (const category of [undefined, 'fuel'] as const) {
+          const passing = all.filter(
+            (receipt) =>
+              (jobId === undefined || receipt.jobId === jobId) &&
+              (category === undefined || receipt.category === category) &&
+              search.split(' ').every((word) => receipt.supplier.includes(word)),
+          );
+          const expected = passing.map(({ id, date }) => ({
+            id,
+            monthTotalMinor: sumOf(
+              passing.filter((other) => monthOf(other.date) === monthOf(date)),
+              spentOn,
+            ),
+          }));
+          const filter = { search, jobId, category };
+          expect([
+            ...(await list(services, filter, 0, 2)),
+            ...(await list(services, filter, 2)),
+          ]).toMatchObject(expected);
+        }
+      }
+
+      const index = async () =>
+        (await services.db.select().from(receiptWords)).map((row) => ({
+          ...row,
+          rowids: row.rowids.split(',').sort(),
+        }));
+      const kept = await index();
+      await services.records.write((repos) => repos.receipts.rebuildSearch());
+      expect(await index()).toEqual(kept);
+    }),
+    { numRuns: 40 },
+  );
+});

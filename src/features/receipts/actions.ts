@@ -1,0 +1,88 @@
+import { found, Refusal, refuseIf } from '@/domain/common/refusal';
+import type { Id } from '@/domain/common/types';
+import { whyTaxIsWrong } from '@/domain/receipts/rules';
+import type { DeletedReceipt, Receipt, ReceiptDetails } from '@/domain/receipts/types';
+import { wordsOf } from '@/domain/receipts/words';
+import type { Services } from '@/store/services';
+
+import { discardPhoto, reservePhoto } from './storedPhotos';
+
+/** A prepared photo, still at its temporary address. */
+export interface NewPhoto {
+  uri: string;
+  text: string | null;
+}
+
+/** Stores the receipt and its photo, or neither. With no `photo`, a saved receipt keeps the one it has. */
+export async function saveReceipt(
+  services: Services,
+  id: Id,
+  details: ReceiptDetails,
+  photo?: NewPhoto,
+): Promise<void> {
+  const { records, files, clock, settings } = services;
+  refuseIf(whyTaxIsWrong(details), 'taxMinor');
+  const added = photo && { ...photo, path: await reservePhoto(services) };
+  const changes = added ? { ...details, imageUri: added.path, ocrText: added.text } : details;
+
+  let saved: Receipt | null;
+  try {
+    saved = await records.write(async ({ receipts, jobs, business }) => {
+      if (details.jobId !== null && (await jobs.find(details.jobId)) === null) {
+        throw new Refusal('That job has been deleted. Choose another, or No job.', 'jobId');
+      }
+      if (added) await files.keep(added.uri, added.path);
+      const before = await receipts.find(id);
+      if (before) await receipts.change(before, changes);
+      else {
+        const taxReclaimable = (await business.get()).vatRegistered;
+        await receipts.addAll([
+          { id, taxReclaimable, imageUri: null, ocrText: null, createdAt: clock.now(), ...changes },
+        ]);
+      }
+      return before;
+    });
+  } catch (error) {
+    await discardPhoto(services, added?.path ?? null);
+    throw error;
+  }
+
+  if (saved === null) void settings.set('lastReceiptJob', details.jobId);
+  else if (added) await discardPhoto(services, saved.imageUri);
+}
+
+/** Whether saving would make a second receipt with this supplier, date and total. */
+export function wouldRepeat({ records }: Services, id: Id, details: ReceiptDetails): Promise<boolean> {
+  const nameOf = (supplier: string): string => wordsOf(supplier).join('');
+  const isSame = (supplier: string): boolean => nameOf(supplier) === nameOf(details.supplier);
+  return records.read(async ({ receipts }) => {
+    if (!(await receipts.suppliersOfAlike(id, details)).some(isSame)) return false;
+    const saved = await receipts.find(id);
+    // The question was answered when these were first saved.
+    return !(
+      saved &&
+      isSame(saved.supplier) &&
+      saved.date === details.date &&
+      saved.totalMinor === details.totalMinor
+    );
+  });
+}
+
+/** The photo's file stays for `undoDelete`, until `discardPhoto` or the next start. */
+export function deleteReceipt({ records }: Services, id: Id): Promise<DeletedReceipt> {
+  return records.write(async ({ receipts }) => {
+    const receipt = found(await receipts.find(id), 'receipt');
+    const materialIds = await receipts.materialsOn(id);
+    await receipts.remove(receipt);
+    return { receipt, materialIds };
+  });
+}
+
+export function undoDelete({ records }: Services, { receipt, materialIds }: DeletedReceipt): Promise<void> {
+  return records.write(async ({ receipts, jobs }) => {
+    if (await receipts.find(receipt.id)) return;
+    const job = receipt.jobId === null ? null : await jobs.find(receipt.jobId);
+    await receipts.addAll([{ ...receipt, jobId: job?.id ?? null }]);
+    await receipts.linkMaterials(receipt.id, materialIds);
+  });
+}

@@ -1,0 +1,41 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactElement } from 'react';
+import { Image } from 'react-native';
+
+import { TintedIcon } from '@/components/Icon';
+import type { StoredPath } from '@/domain/common/types';
+import { useFileUri } from '@/features/common/files';
+import { radius } from '@/theme/metrics';
+import { themedStyles } from '@/theme/usePalette';
+
+const SIDE = 40;
+
+export function Thumbnail({ path }: { path: StoredPath }): ReactElement {
+  const styles = useStyles();
+  const uri = useFileUri(path);
+  // The address and not a flag, because a list reuses this view for other receipts.
+  const [brokenUri, setBrokenUri] = useState<string | null>(null);
+  if (uri === null || uri === brokenUri) return <TintedIcon icon={ImageOff} tone="quiet" size={SIDE} />;
+  return (
+    <Image
+      aria-hidden
+      source={uri === undefined ? undefined : { uri }}
+      // Android then decodes the photo at about this size, not at three megapixels.
+      resizeMethod="resize"
+      fadeDuration={0}
+      onError={() => setBrokenUri(uri ?? null)}
+      style={styles.photo}
+    />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  photo: {
+    width: SIDE,
+    height: SIDE,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.tint,
+  },
+}));
