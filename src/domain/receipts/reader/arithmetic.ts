@@ -2,7 +2,7 @@ import { sumOf } from '@/domain/common/money';
 import type { Currency, Minor } from '@/domain/common/types';
 
 import type { Clue } from './evidence';
-import { withRole, type Figure } from './figures';
+import { bandsOf, withRole, type Figure } from './figures';
 import type { Role } from './labels';
 import { couldBeTaxOn, fitsKnownRate } from './taxRates';
 
@@ -13,20 +13,21 @@ const REACH = 6;
 
 /** What was handed over, less the change. */
 function paidLessChange(figures: readonly Figure[]): Clue<Minor>[] {
+  const sums = new Set(figures.filter(({ role }) => !PAYMENTS.includes(role)).map(({ minor }) => minor));
   return figures.flatMap((change, index) => {
     if (change.role !== 'change') return [];
-    const payments = withRole(figures.slice(Math.max(index - REACH, 0), index), ...PAYMENTS);
-    const handedOver = [
-      sumOf(payments, ({ minor }) => minor),
-      ...payments.slice(-1).map(({ minor }) => minor),
-    ];
-    // The largest of several tenders is only a part of the payment, where the parts add up to a printed sum.
-    const paid = handedOver.map((minor) => minor - change.minor);
-    const printed = paid.find((value) =>
-      figures.some(({ minor, role }) => minor === value && !PAYMENTS.includes(role)),
-    );
-    const weight = printed !== undefined ? 3.5 : change.doubtful ? 0 : 2;
-    return [{ value: printed ?? paid[paid.length - 1] ?? 0, reason: 'change', weight }];
+    const before = figures.slice(Math.max(index - REACH, 0), index);
+    const payments = withRole(before, ...PAYMENTS).map(({ minor }) => minor);
+    // It is all the tenders together, or the last of them, or a figure just above whose label was misread.
+    const unread = withRole(before.slice(-1), 'item').map(({ minor }) => minor);
+    const printed = [sumOf(payments, (minor) => minor), ...payments.slice(-1), ...unread]
+      .map((handedOver) => handedOver - change.minor)
+      .find((paid) => paid > 0 && sums.has(paid));
+    if (printed !== undefined && (change.minor > 0 || payments.length > 0)) {
+      return [{ value: printed, reason: 'change', weight: 3.5 }];
+    }
+    const paid = payments.slice(-1).map((handedOver) => handedOver - change.minor);
+    return paid.map((value) => ({ value, reason: 'change', weight: change.doubtful ? 0 : 2 }));
   });
 }
 
@@ -45,7 +46,8 @@ function carriedForward(figures: readonly Figure[]): Clue<Minor>[] {
     const clues: Clue<Minor>[] = [];
     let reachable = [base.minor];
     for (const next of figures.slice(index + 1, index + 1 + REACH)) {
-      if (next.role === 'change') break;
+      // A VAT analysis adds up within each rate, which says nothing of the whole sale.
+      if (next.role === 'change' || (next.tabled && (next.role === 'gross' || next.row === base.row))) break;
       const isResult = !['tax', 'extra', 'saving', 'aside', 'net'].includes(next.role);
       if (isResult && next.minor !== base.minor && reachable.includes(next.minor)) {
         clues.push({ value: next.minor, reason: 'carried to', weight: 3 });
@@ -68,16 +70,34 @@ function netPlusTax(figures: readonly Figure[], currency: Currency): Clue<Minor>
   });
 }
 
-/** A printed sum of which the printed tax is the right share. */
-function holdsTheTax(figures: readonly Figure[], currency: Currency): Clue<Minor>[] {
+/** The printed tax is a known share of the total, and a larger share of the sum before tax. */
+function inProportionToTax(figures: readonly Figure[], currency: Currency): Clue<Minor>[] {
   const taxes = withRole(figures, 'tax', 'inclusive')
     .filter(({ minor }) => minor > 0)
     .slice(-REACH);
-  return figures
-    .filter(({ minor }) =>
-      taxes.some((tax) => fitsKnownRate(tax.minor, minor - tax.minor, tax.rate, currency)),
-    )
-    .map(({ minor }) => ({ value: minor, reason: 'holds tax', weight: 1.25 }));
+  const isTaxedNet = (net: (tax: Minor) => Minor): boolean =>
+    taxes.some(({ minor, rate }) => fitsKnownRate(minor, net(minor), rate, currency));
+  return figures.flatMap(({ minor, role }) => {
+    if (role === 'gross') return [];
+    if (isTaxedNet((tax) => minor - tax)) return [{ value: minor, reason: 'holds tax', weight: 1.25 }];
+    return role === 'total' && isTaxedNet(() => minor)
+      ? [{ value: minor, reason: 'before tax', weight: -2.5 }]
+      : [];
+  });
+}
+
+/** Each row of a VAT analysis covers one rate's goods, and together they cover the sale. */
+function bandsAddedUp(figures: readonly Figure[]): Clue<Minor>[] {
+  const bands = bandsOf(figures).map(({ gross }) => gross);
+  if (new Set(bands).size < 2) return [];
+  const all = sumOf(bands, (minor) => minor);
+  const isPrinted = figures.some(({ minor }) => minor === all);
+  // The last row may be the table's own total.
+  const whole = isPrinted ? all : (bands.find((minor) => minor * 2 === all) ?? all);
+  return [
+    { value: whole, reason: 'bands', weight: isPrinted || whole !== all ? 1.75 : 0 },
+    ...bands.filter((minor) => minor !== whole).map((value) => ({ value, reason: 'one band', weight: -3 })),
+  ];
 }
 
 /** The goods above the first sum add up to it, and none of them costs more than the whole. */
@@ -102,7 +122,7 @@ function leftAfterPartPayment(figures: readonly Figure[]): Clue<Minor>[] {
   return figures.flatMap((rest, index) => {
     const [whole, part] = [figures[index - 2], figures[index - 1]];
     if (!whole || !part || !['due', 'total'].includes(whole.role) || !PAYMENTS.includes(part.role)) return [];
-    if (part.minor === 0 || whole.minor - part.minor !== rest.minor) return [];
+    if (part.minor === 0 || rest.minor === 0 || whole.minor - part.minor !== rest.minor) return [];
     return [
       { value: whole.minor, reason: 'change', weight: 3.5 },
       { value: rest.minor, reason: 'part payment', weight: -6 },
@@ -116,7 +136,8 @@ export function arithmeticClues(figures: readonly Figure[], currency: Currency):
     ...paidLessChange(figures),
     ...carriedForward(figures),
     ...netPlusTax(figures, currency),
-    ...holdsTheTax(figures, currency),
+    ...inProportionToTax(figures, currency),
+    ...bandsAddedUp(figures),
     ...goodsAddedUp(figures),
     ...leftAfterPartPayment(figures),
   ];

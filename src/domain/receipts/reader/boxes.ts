@@ -9,16 +9,17 @@ export interface Box {
   height: number;
 }
 
-// Both are far past any real receipt. They bound the work on a photo of a newspaper.
+// These are far past any real receipt. They bound the work on a photo of a newspaper.
 const MOST_BOXES = 1_500;
-const LONGEST_TEXT = 160;
+const MOST_LETTERS = 20_000;
+const LONGEST_TEXT = 200;
 
 const size = (pixels: number): number => (Number.isFinite(pixels) ? Math.max(pixels, 1) : 1);
 const place = (pixels: number): number => (Number.isFinite(pixels) ? pixels : 0);
 
 /** A block of several lines shares its box out evenly. */
 function boxesIn({ text, x, y, width, height }: RecognisedLine): Box[] {
-  const texts = text.split('\n', MOST_BOXES);
+  const texts = text.slice(0, MOST_LETTERS).split('\n', MOST_BOXES);
   const lineHeight = size(height) / texts.length;
   return texts.map((line, index) => ({
     text: line.slice(0, LONGEST_TEXT).normalize('NFKC').slice(0, LONGEST_TEXT).replace(/\s+/g, ' ').trim(),
@@ -29,16 +30,27 @@ function boxesIn({ text, x, y, width, height }: RecognisedLine): Box[] {
   }));
 }
 
+function fittingHalf(boxes: readonly Box[]): Box[] {
+  let letters = 0;
+  return boxes.slice(0, MOST_BOXES / 2).filter(({ text }) => (letters += text.length) <= MOST_LETTERS / 2);
+}
+
 /** The boxes from top to bottom, whatever order they came in. An overlong page loses its middle. */
 export function boxesOf(lines: readonly RecognisedLine[]): Box[] {
   const boxes = lines
     .flatMap(boxesIn)
     .filter(({ text }) => text !== '')
     .sort((a, b) => a.y - b.y || a.x - b.x);
-  if (boxes.length <= MOST_BOXES) return boxes;
-  return [...boxes.slice(0, MOST_BOXES / 2), ...boxes.slice(-MOST_BOXES / 2)];
+  const head = fittingHalf(boxes);
+  return [...head, ...fittingHalf(boxes.slice(head.length).reverse()).reverse()];
 }
 
 export function median(values: readonly number[]): number {
   return Float64Array.from(values).sort()[values.length >> 1] ?? 0;
+}
+
+/** Whether two boxes could share a row. Recognisers pad their boxes, so a little overlap is allowed. */
+export function sideBySide(a: Box, b: Box): boolean {
+  const overlap = (a.width + b.width) / 2 - Math.abs(a.x - b.x);
+  return overlap < Math.min(a.width / 2, b.width / 2, 2 * Math.min(a.height, b.height));
 }

@@ -3,13 +3,13 @@ import type { Currency, Day } from '@/domain/common/types';
 
 import { verdict, type Clue } from './evidence';
 import { daysIn, type PrintedDay } from './printedDays';
-import { nearest, xAt, type Row } from './rows';
+import { textAbove, xAt, type Row } from './rows';
 
 // These are tested against the words before a date, with the spaces taken out.
 const ANOTHER_DAY =
-  /RETURN|EXCHANGE|VALID|UNTIL|BEFORE|EXPIR|WARRANTY|GUARANTEE|ORIGINAL|PROMO|OFFER|(?:DUE|EXP|ENDS?|UPT[O0]|(?<![A-Z]{5}D)BY|SINCE)(?:DATE|ON)?$/;
+  /RETURN|EXCHANGE|VALID|UNTIL|BEFORE|EXPIR|WARRANTY|GUARANTEE|ORIGINAL|PROMO|OFFER|SORTCODE|(?:DUE|EXP|ENDS?|UPTO|BY|SINCE)(?:DATE|ON)?$/;
 const NEARBY_DAY = /ORDER|DELIVER|DESPATCH|DISPATCH|COLLECT|PRINT|ENTRY|ARRIV|HIRE/;
-const SALE_DAY = /TAXPOINT|INV(?:OICE)?DATE|ISSUED?/;
+const SALE_DAY = /TAXPOINT|INV(?:OICE)?DATE|ISSUE|EXIT/;
 const ANY_DAY = /DATE|DATUM|FECHA/;
 const TIME = /\d[:;] ?[0-5]\d/;
 const LABEL_LENGTH = 32;
@@ -19,12 +19,10 @@ function labelFor(days: readonly PrintedDay[], index: number, row: Row, above: R
   const start = days[index]?.start ?? 0;
   const beside = row.plain.slice(Math.max(days[index - 1]?.end ?? 0, start - LABEL_LENGTH), start);
   const overhead =
-    /[A-Z]{2}/.test(beside) || TIME.test(row.plain)
-      ? undefined
-      : nearest(above?.boxes ?? [], xAt(row, start + 4));
+    /[A-Z]{2}/.test(beside) || TIME.test(row.plain) ? '' : textAbove(above, xAt(row, start + 4));
   // A label with a date of its own is not this one's.
-  const label = overhead && !/\d/.test(overhead.text) ? overhead.text.toUpperCase() : beside;
-  return label.replace(/[^A-Z0]/g, '').replace(/(?<!T)0/g, '');
+  const label = /^\D+$/.test(overhead) ? overhead.toUpperCase() : beside;
+  return label.replace(/(?<=[A-Z])0/g, 'O').replace(/[^A-Z]/g, '');
 }
 
 function labelWeight(label: string): number {

@@ -8,19 +8,23 @@ export interface Clue<T> {
 
 const REPEAT_SHARE = 0.25;
 
-function weighed<T>(clues: readonly Clue<T>[]): [T, number][] {
-  const scores = new Map<T, { score: number; reasons: Map<string, number> }>();
-  for (const { value } of clues) scores.set(value, { score: 0, reasons: new Map() });
-  for (const { value, reason, weight } of [...clues].sort(
-    (a, b) => Math.abs(b.weight) - Math.abs(a.weight),
-  )) {
-    const entry = scores.get(value);
-    if (!entry) continue;
-    const share = entry.reasons.get(reason) ?? 1;
-    entry.score += weight * share;
-    entry.reasons.set(reason, share * REPEAT_SHARE);
-  }
-  return [...scores].map(([value, { score }]): [T, number] => [value, score]).sort((a, b) => b[1] - a[1]);
+function scoreOf(clues: readonly Clue<unknown>[]): number {
+  const shares = new Map<string, number>();
+  return [...clues]
+    .sort((a, b) => Math.abs(b.weight) - Math.abs(a.weight))
+    .reduce((score, { reason, weight }) => {
+      const share = shares.get(reason) ?? 1;
+      shares.set(reason, share * REPEAT_SHARE);
+      return score + weight * share;
+    }, 0);
+}
+
+function ranked<T>(clues: readonly Clue<T>[]): { value: T; score: number }[] {
+  const byValue = new Map<T, Clue<T>[]>(clues.map(({ value }) => [value, []]));
+  for (const clue of clues) byValue.get(clue.value)?.push(clue);
+  return [...byValue]
+    .map(([value, own]) => ({ value, score: scoreOf(own) }))
+    .sort((a, b) => b.score - a.score);
 }
 
 /**
@@ -31,6 +35,6 @@ export function verdict<T>(
   clues: readonly Clue<T>[],
   { least, lead }: { least: number; lead: number },
 ): T | null {
-  const [best, next] = weighed(clues);
-  return best && best[1] >= least && best[1] - (next?.[1] ?? 0) >= lead ? best[0] : null;
+  const [best, next] = ranked(clues);
+  return best && best.score >= least && best.score - (next?.score ?? 0) >= lead ? best.value : null;
 }

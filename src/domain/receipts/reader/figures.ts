@@ -1,6 +1,6 @@
-import type { Currency } from '@/domain/common/types';
+import type { Currency, Minor } from '@/domain/common/types';
 
-import { amountsIn, rateIn, type Amount } from './amounts';
+import { amountsByRow, rateIn, type Amount } from './amounts';
 import { headingsOver } from './headings';
 import { labelOf, type Label, type Role } from './labels';
 import type { Row } from './rows';
@@ -63,9 +63,10 @@ function labelsFor(amounts: Amount[], row: Row, heading: Row | undefined, curren
 /** Every amount on the receipt, from top to bottom, labelled from beside it or from above. */
 export function figuresOf(rows: readonly Row[], currency: Currency): Figure[] {
   const figures: Figure[] = [];
+  const printed = amountsByRow(rows, currency);
   let lastWords = -Infinity;
   rows.forEach((row, index) => {
-    const amounts = amountsIn(row.plain, currency).slice(-MOST_COLUMNS);
+    const amounts = printed[index]?.slice(-MOST_COLUMNS) ?? [];
     if (amounts.length === 0) {
       if (/[A-Z]{3}/.test(row.plain)) lastWords = index;
       return;
@@ -85,4 +86,13 @@ export function figuresOf(rows: readonly Row[], currency: Currency): Figure[] {
 
 export function withRole(figures: readonly Figure[], ...roles: Role[]): Figure[] {
   return figures.filter(({ role }) => roles.includes(role));
+}
+
+/** The table rows that each give a tax and the gross that holds it, for one rate or one item. */
+export function bandsOf(figures: readonly Figure[]): { tax: Minor; gross: Minor }[] {
+  const taxes = new Map(withRole(figures, 'tax').map(({ row, minor }) => [row, minor]));
+  return withRole(figures, 'gross', 'total').flatMap(({ row, minor }) => {
+    const tax = taxes.get(row);
+    return tax === undefined || minor === 0 ? [] : [{ tax, gross: minor }];
+  });
 }

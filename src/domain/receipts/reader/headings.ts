@@ -4,7 +4,7 @@ import { nearest, xAt, type Row } from './rows';
 import { lettersIn, termsIn, type Meaning, type Term } from './vocabulary';
 
 /** A label that stands above its figures. */
-export interface Heading extends Label {
+interface Heading extends Label {
   x: number;
 }
 

@@ -36,6 +36,8 @@ const RULES: readonly (readonly [Role, ...Meaning[]])[] = [
   ['aside', 'account', 'total'],
   ['change', 'change'],
   ['total', 'total', 'including', 'saving'],
+  ['prepaid', 'prepaid'],
+  ['prepaid', 'saving', 'paid'],
   ['saving', 'saving'],
   ['net', 'excluding'],
   ['subtotal', 'sub'],
@@ -49,7 +51,7 @@ const RULES: readonly (readonly [Role, ...Meaning[]])[] = [
   ['tax', 'tax'],
   ['due', 'total', 'rounding'],
   ['rounding', 'rounding'],
-  ['prepaid', 'prepaid'],
+
   ['extra', 'extra'],
   ['card', 'card'],
   ['cash', 'cash'],

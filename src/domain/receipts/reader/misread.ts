@@ -16,7 +16,8 @@ export function capitals(text: string): string {
   return text
     .replace(/[^ -~]/g, (letter) => letter.normalize('NFD').toUpperCase().charAt(0))
     .replace(/[a-z]+/g, (letters) => letters.toUpperCase())
-    .replace(/[‐-―−]/g, '-');
+    .replace(/[‐-―−]/g, '-')
+    .replace(/[‘’`]/g, "'");
 }
 
 /** Makes look-alikes the same, so that T0TA1 equals TOTAL once both have been through here. */
@@ -29,8 +30,11 @@ export function squashed(plain: string): string {
   return folded(plain.replace(/[^A-Z0-9&]/g, ''));
 }
 
-const SHAPED_LIKE_A_NUMBER =
-  /(?<![A-Z\d])[\dOQILSB|]{1,6}(?:[.,/-][\dOQILSB|]{2,4}){1,2}(?![A-Z\d])|(?<![A-Z\d])[OI]\d(?=[ -])/g;
+export function asDigits(number: string): string {
+  return number.replace(/[A-Z|]/g, (letter) => DIGIT_FOR[letter] ?? letter);
+}
+
+const SHAPED_LIKE_A_NUMBER = /(?<![A-Z\d])[\dOQILSB|]{1,6}(?:[.,/-][\dOQILSB|]{2,4}){1,2}(?![A-Z\d])/g;
 
 /** Turns letters back into digits inside what is shaped like a price or a date: 42.5O, O1/O3/25. */
 export function withDigitsMended(plain: string): string {
@@ -39,7 +43,7 @@ export function withDigitsMended(plain: string): string {
     const [, body = number, code = ''] = /^(.*[.,]\d\d)([A-Z]{1,2})$/.exec(number) ?? [];
     const letters = body.replace(/[^A-Z|]/g, '').length;
     if (letters > body.replace(/\D/g, '').length) return number;
-    return body.replace(/[A-Z|]/g, (letter) => DIGIT_FOR[letter] ?? letter) + code;
+    return asDigits(body) + code;
   });
 }
 

@@ -1,7 +1,7 @@
 import { dayFromParts, isDay, yearOf } from '@/domain/common/days';
 import type { Currency, Day } from '@/domain/common/types';
 
-import { withDigitsMended } from './misread';
+import { asDigits, withDigitsMended } from './misread';
 
 /** A day, and where it stands in its row's text. */
 export interface PrintedDay {
@@ -14,12 +14,12 @@ export interface PrintedDay {
 
 const MONTH_NAMES = 'JAN FEB MAR|MRZ APR MAY|MAI JUN JUL AUG SEP OCT|OKT NOV DEC|DEZ'
   .split(' ')
-  .map((name) => name.replace(/[OD]/g, '[OD0]').replace(/L/g, '[LI1]').replace(/S/g, '[S5]'));
+  .map((name) => name.replace(/[ODC]/g, '[ODC0]').replace(/L/g, '[LI1]').replace(/S/g, '[S5]'));
 const MONTHS = MONTH_NAMES.map((name) => new RegExp(`^(?:${name})`));
 const MONTH = `((?:${MONTH_NAMES.join('|')})(?:R?UARY?|CH|IL|E|Y|UST|T|T?EMBER|OBER)?)`;
 // The time may follow with no space, so 18/01/2019:45 is 2020 and 18/01/201919:45 is 2019.
 const YEAR = String.raw`((?:19|20)\d\d(?!:\d\d(?!\d?:))|\d\d(?=\d\d?[:.]\d\d|(?!\d|:\d)))`;
-const DAY = String.raw`(\d\d?)(?:ST|ND|RD|TH)?`;
+const DAY = String.raw`(\d\d?|\bO[\dIL]|\b[IL]\d)(?:ST|ND|RD|TH)?`;
 const GAP = String.raw`[ ./,'-]{0,3}`;
 
 type Order = 'numbers' | 'yearFirst' | 'dayFirst' | 'monthFirst';
@@ -40,8 +40,16 @@ const FORMATS = [
   format('monthFirst', String.raw`(?<![A-Z])${MONTH}${GAP}${DAY}[ ,./-]{1,3}${YEAR}`),
   format('numbers', String.raw`(?<!\d)(\d\d?) ?/ ?(\d\d?) ?/ ?${YEAR}`),
   format('numbers', String.raw`(?<!\d-?)(\d\d?)-(\d\d?)-${YEAR}(?!-\d+-)`),
-  format('numbers', String.raw`(?<!\d[.,]?)(\d\d?)(?:\. ?(?=\d\d?[.,])|,(?=\d\d\.))(\d\d?)[.,] ?${YEAR}`),
+  format(
+    'numbers',
+    String.raw`(?<!\d[.,]?)(\d\d?)(?:\. ?(?=\d\d?[.,])|,(?=\d\d\.))(\d\d?)[.,] ?${YEAR}(?![.,]\d)`,
+  ),
   format('dayFirst', String.raw`(\d\d)${GAP}${MONTH}${GAP}${YEAR}`, true),
+  format(
+    'dayFirst',
+    String.raw`(?<!\d)${DAY}${GAP}(${MONTH_NAMES.join('|')})\w{1,6}${GAP}(20\d\d)(?!\d)`,
+    true,
+  ),
   format('numbers', String.raw`(\d\d)/(\d\d)/(20\d\d|\d\d)`, true),
   format('numbers', String.raw`(?<!\d)(\d\d)[ ./,:17-](\d\d)[ ./,:17-](20\d\d)`, true),
 ];
@@ -51,7 +59,7 @@ function dayFrom(year: string, month: string, dayOfMonth: string, today: Day): D
   const thisCentury = 2000 + Number(year);
   const fullYear =
     year.length === 4 ? Number(year) : thisCentury - (thisCentury > yearOf(today) + 20 ? 100 : 0);
-  const day = dayFromParts(fullYear, monthNumber, Number(dayOfMonth));
+  const day = dayFromParts(fullYear, monthNumber, Number(asDigits(dayOfMonth)));
   return isDay(day) ? day : null;
 }
 

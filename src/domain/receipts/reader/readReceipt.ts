@@ -23,7 +23,7 @@ export function readReceipt(
     supplier: supplier?.name ?? null,
     date: dateOf(rows, currency, today),
     totalMinor: total,
-    taxMinor: taxOf(figures, total, currency),
+    taxMinor: taxOf(rows, figures, total, currency),
     isRefund: isRefund(rows, figures, total),
     category: categoryOf(rows, figures, supplier?.category ?? null),
   };

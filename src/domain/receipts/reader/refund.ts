@@ -3,9 +3,12 @@ import type { Minor } from '@/domain/common/types';
 import { withRole, type Figure } from './figures';
 import type { Row } from './rows';
 
-// The whole of a box, so that a returns policy is never taken for a title.
+// The whole of a column, so that a returns policy is never taken for a title.
 const TITLE =
   /^(?:CUSTOMER|CASH|CARD|SALES?|VAT|TAX|COPY)?(?:REFUND|CREDITNOTE|RETURN(?=[A-Z]))(?:RECEIPT|VOUCHER|NOTE|SALE|COPY|NO|NUMBER)?[A-Z]{0,3}$/;
+
+// Above the goods, a title may share its row with the merchant's name.
+const CREDIT_NOTE = /(?<!\b(?:A|OR|NO|BY) )CREDIT ?NOTE\b/;
 
 /** Whether the money came back: the total says so, or is negative, or stands under a title that does. */
 export function isRefund(rows: readonly Row[], figures: readonly Figure[], total: Minor | null): boolean {
@@ -20,7 +23,8 @@ export function isRefund(rows: readonly Row[], figures: readonly Figure[], total
   if (withRole(figures, 'item').some(({ negative }) => negative) && !sums.some(({ negative }) => negative)) {
     return false;
   }
+  if (rows.slice(0, figures[0]?.row).some(({ plain }) => CREDIT_NOTE.test(plain))) return true;
   return rows
     .slice(0, (sums[0] ?? printed[0])?.row)
-    .some(({ boxes }) => boxes.some(({ text }) => TITLE.test(text.toUpperCase().replace(/[^A-Z]/g, ''))));
+    .some((row) => row.boxes.some(({ text }) => TITLE.test(text.toUpperCase().replace(/[^A-Z]/g, ''))));
 }

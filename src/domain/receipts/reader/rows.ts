@@ -1,6 +1,6 @@
 import type { RecognisedLine } from '@/domain/receipts/types';
 
-import { boxesOf, type Box } from './boxes';
+import { boxesOf, sideBySide, type Box } from './boxes';
 import { capitals } from './misread';
 import { letterHeight, slopeOf } from './tilt';
 
@@ -19,11 +19,6 @@ const NEIGHBOURS = 24;
 
 function straightened(box: Box, slope: number): Box {
   return { ...box, x: box.x + slope * box.y, y: box.y - slope * box.x, height: letterHeight(box, slope) };
-}
-
-function sideBySide(a: Box, b: Box): boolean {
-  const overlap = (a.width + b.width) / 2 - Math.abs(a.x - b.x);
-  return overlap < Math.min(a.width, b.width) / 2;
 }
 
 /** The gap between two boxes' centre lines, in letter heights. */
@@ -48,14 +43,28 @@ function grouped(boxes: readonly Box[]): Box[][] {
   return [...new Set(groups.values())];
 }
 
+/** Joins a row's words, and parts them only at a wide gap, so that every recogniser gives the same boxes. */
+function inColumns(boxes: readonly Box[]): Box[] {
+  const columns: Box[] = [];
+  for (const box of boxes) {
+    const last = columns[columns.length - 1];
+    const [left, right] = [last ? last.x - last.width / 2 : 0, box.x + box.width / 2];
+    if (last && right - left - last.width - box.width < Math.max(last.height, box.height)) {
+      const text = `${last.text} ${box.text}`;
+      columns[columns.length - 1] = { ...last, text, x: (left + right) / 2, width: right - left };
+    } else columns.push(box);
+  }
+  return columns;
+}
+
 /** Rebuilds the printed rows, since a label and its price often arrive as separate lines. */
 export function rowsOf(lines: readonly RecognisedLine[]): Row[] {
   const boxes = boxesOf(lines);
   const slope = slopeOf(boxes);
   return grouped(boxes.map((box) => straightened(box, slope)).sort((a, b) => a.y - b.y)).map((group) => {
-    group.sort((a, b) => a.x - b.x);
-    const text = group.map((box) => box.text).join(BETWEEN_BOXES);
-    return { boxes: group, text, plain: capitals(text) };
+    const columns = inColumns(group.sort((a, b) => a.x - b.x));
+    const text = columns.map((box) => box.text).join(BETWEEN_BOXES);
+    return { boxes: columns, text, plain: capitals(text) };
   });
 }
 
@@ -71,4 +80,9 @@ export function xAt(row: Row, index: number): number {
 
 export function nearest<T extends { x: number }>(things: readonly T[], x: number): T | undefined {
   return [...things].sort((a, b) => Math.abs(a.x - x) - Math.abs(b.x - x))[0];
+}
+
+/** The text in the row above that stands nearest to a place across the page. */
+export function textAbove(above: Row | undefined, x: number): string {
+  return (above && nearest(above.boxes, x)?.text) ?? '';
 }

@@ -2,8 +2,22 @@ import { sumOf } from '@/domain/common/money';
 import type { Currency, Minor } from '@/domain/common/types';
 
 import { verdict, type Clue } from './evidence';
-import { withRole, type Figure } from './figures';
+import { bandsOf, withRole, type Figure } from './figures';
+import type { Row } from './rows';
 import { couldBeTaxOn, fitsKnownRate, looksLikeRate } from './taxRates';
+
+const REVERSE_CHARGE = /REVERSE ?CHARGE/;
+
+/** The figures labelled as tax. Among the goods, a bare "inc VAT" is one item's price. */
+function statedTaxes(figures: readonly Figure[]): Figure[] {
+  const sumsStart = withRole(figures, 'due', 'total', 'subtotal')[0]?.row ?? Infinity;
+  const taxes = withRole(figures, 'tax', 'inclusive').filter(
+    ({ role, rate, row }) => role === 'tax' || rate !== null || row >= sumsStart,
+  );
+  // A zero-rated line says nothing of the rest of the sale.
+  const isTaxed = taxes.some(({ minor, doubtful, role }) => minor > 0 && !doubtful && role === 'tax');
+  return isTaxed ? taxes.filter(({ minor }) => minor > 0) : taxes;
+}
 
 function labelClue({ minor, clarity, doubtful, meanings, tabled }: Figure, currency: Currency): Clue<Minor> {
   const unsure = doubtful || clarity < 0.5 || looksLikeRate(minor, currency);
@@ -38,6 +52,13 @@ function partsAddedUp(taxes: readonly Figure[]): Clue<Minor>[] {
     });
 }
 
+/** Table rows whose grosses make up the total hold all of its tax between them. */
+function bandsAddedUp(figures: readonly Figure[], total: Minor): Clue<Minor>[] {
+  const bands = bandsOf(figures);
+  if (bands.length < 2 || sumOf(bands, ({ gross }) => gross) !== total) return [];
+  return [{ value: sumOf(bands, ({ tax }) => tax), reason: 'bands', weight: 6 }];
+}
+
 function agreesWithTotal(
   tax: Figure,
   figures: readonly Figure[],
@@ -54,6 +75,22 @@ function agreesWithTotal(
   return clues;
 }
 
+/** Where the net and the total are a whole rate apart, any other figure for the tax was misread. */
+function contradicted(
+  taxes: readonly Figure[],
+  figures: readonly Figure[],
+  total: Minor,
+  currency: Currency,
+): Clue<Minor>[] {
+  const net = withRole(figures, 'net', 'subtotal').find(({ minor }) =>
+    fitsKnownRate(total - minor, minor, null, currency),
+  );
+  if (!net) return [];
+  return taxes
+    .filter(({ minor }) => !fitsKnownRate(minor, net.minor, null, currency))
+    .map(({ minor }) => ({ value: minor, reason: 'contradicted', weight: -3 }));
+}
+
 /** With its label misread, the tax still stands between the net and the total, at the right rate. */
 function unlabelledTax(figures: readonly Figure[], total: Minor, currency: Currency): Clue<Minor>[] {
   return withRole(figures, 'item', 'aside', 'total', 'amount')
@@ -67,14 +104,28 @@ function unlabelledTax(figures: readonly Figure[], total: Minor, currency: Curre
 }
 
 /** The tax as the receipt states it. It is claimed back, so it is never worked out from a rate. */
-export function taxOf(figures: readonly Figure[], total: Minor | null, currency: Currency): Minor | null {
+export function taxOf(
+  rows: readonly Row[],
+  figures: readonly Figure[],
+  total: Minor | null,
+  currency: Currency,
+): Minor | null {
   const ceiling = total ?? Math.max(0, ...figures.map(({ minor }) => minor));
-  const isPossible = (tax: Minor): boolean => couldBeTaxOn(tax, ceiling - tax, currency);
-  const taxes = withRole(figures, 'tax', 'inclusive').filter(({ minor }) => isPossible(minor));
+  // Under the reverse charge, VAT is shown and not paid. It counts only where the sums show that it was added.
+  const mustBeAdded = rows.some(({ plain }) => REVERSE_CHARGE.test(plain));
+  const nets = new Set(withRole(figures, 'net', 'subtotal').map(({ minor }) => minor));
+  const isPossible = (tax: Minor): boolean =>
+    couldBeTaxOn(tax, ceiling - tax, currency) && (!mustBeAdded || nets.has(ceiling - tax));
+
+  const taxes = statedTaxes(figures).filter(({ minor }) => isPossible(minor));
   const clues = [...taxes.map((tax) => labelClue(tax, currency)), ...partsAddedUp(taxes)];
   if (total !== null) {
-    clues.push(...taxes.flatMap((tax) => agreesWithTotal(tax, figures, total, currency)));
-    clues.push(...unlabelledTax(figures, total, currency));
+    clues.push(
+      ...taxes.flatMap((tax) => agreesWithTotal(tax, figures, total, currency)),
+      ...bandsAddedUp(figures, total),
+      ...contradicted(taxes, figures, total, currency),
+      ...unlabelledTax(figures, total, currency),
+    );
   }
   return verdict(
     clues.filter(({ value }) => isPossible(value)),

@@ -8,7 +8,7 @@ const HIGHEST_RATE_ANYWHERE = 27;
 /** Tills round each line's tax, so the sum can be a little out. */
 const slack = (tax: Minor): number => 1.5 + Math.min(tax * 0.002, 10);
 
-export function fitsRate(tax: Minor, net: Minor, rate: number): boolean {
+function fitsRate(tax: Minor, net: Minor, rate: number): boolean {
   return Math.abs((net * rate) / 100 - tax) <= slack(tax);
 }
 

@@ -2,7 +2,7 @@ import type { Currency } from '@/domain/common/types';
 
 import type { Amount } from './amounts';
 import type { Role } from './labels';
-import { couldBeTaxOn, fitsKnownRate } from './taxRates';
+import { couldBeTaxOn, fitsKnownRate, looksLikeRate } from './taxRates';
 
 /**
  * Tells the columns of a VAT analysis row by their arithmetic, since their order varies and their headings
@@ -21,15 +21,19 @@ export function taxColumns(
       tax,
       gross: amounts.find((other) => other !== net && other.minor === net.minor + tax.minor),
     }));
+  // A first column of 20.00 is the rate, unless a gross proves it to be the tax.
+  const likely = pairs.filter(
+    ({ tax }) => rate !== null || tax !== amounts[0] || !looksLikeRate(tax.minor, currency),
+  );
   const found =
     pairs.find(({ gross, tax }) => gross && tax.minor > 0) ??
     pairs.find(({ gross }) => gross) ??
-    pairs.find(({ net, tax }) => fitsKnownRate(tax.minor, net.minor, rate, currency));
+    likely.find(({ net, tax }) => fitsKnownRate(tax.minor, net.minor, rate, currency));
   if (found) {
     const { net, tax, gross } = found;
     return amounts.map((it) => (it === net ? 'net' : it === tax ? 'tax' : it === gross ? 'gross' : 'aside'));
   }
-  const inclusive = pairs.find(({ net, tax }) =>
+  const inclusive = likely.find(({ net, tax }) =>
     fitsKnownRate(tax.minor, net.minor - tax.minor, rate, currency),
   );
   if (!inclusive) return null;

@@ -2,7 +2,7 @@ import { capitals } from './misread';
 import { THANKS } from './phrases';
 
 const LONGEST_NAME = 60;
-const SHORT_WORDS = /^(?:LTD|THE|AND|OF|CO|SON|BAR|CAR|INN|OLD|NEW)\W?$/;
+const SHORT_WORDS = /^(?:LTD|AND|OF|BY|CO|[^AEIOU][AEIOU][^AEIOU]|THE)\W?$/;
 
 /** Initials stay as they are: "JT DOVE LTD" becomes "JT Dove Ltd". */
 function inTitleCase(word: string): string {
