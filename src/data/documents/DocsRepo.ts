@@ -1,23 +1,87 @@
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, or, sql } from 'drizzle-orm';
 
-import type { Database } from '@/data/common/sql';
-import type { Day } from '@/domain/common/types';
+import { firstOf, type Database } from '@/data/common/sql';
+import type { Day, Id } from '@/domain/common/types';
+import type { Standing } from '@/domain/documents/status';
+import type { DocumentType, StoredDocument } from '@/domain/documents/types';
 
 import { documents } from './tables';
+
+const isDraft = eq(documents.status, 'draft');
 
 export class DocsRepo {
   constructor(private readonly db: Database) {}
 
+  find(id: Id): Promise<StoredDocument | null> {
+    return firstOf(this.db.select().from(documents).where(eq(documents.id, id)));
+  }
+
+  /** Its quote, its original, its correction, and the invoices made from it or from the first two. Oldest first. */
+  linkedTo({ id, sourceQuoteId, correctsId }: StoredDocument): Promise<StoredDocument[]> {
+    const sources = [sourceQuoteId, correctsId].filter((source) => source !== null);
+    return this.db
+      .select()
+      .from(documents)
+      .where(
+        or(
+          inArray(documents.id, [id, ...sources]),
+          inArray(documents.sourceQuoteId, [id, ...sources]),
+          eq(documents.correctsId, id),
+        ),
+      )
+      .orderBy(documents.createdAt);
+  }
+
+  async draftIds(jobId?: Id): Promise<Id[]> {
+    const rows = await this.db
+      .select({ id: documents.id })
+      .from(documents)
+      .where(
+        and(
+          inArray(documents.type, ['quote', 'invoice']),
+          isDraft,
+          jobId ? eq(documents.jobId, jobId) : undefined,
+        ),
+      );
+    return rows.map(({ id }) => id);
+  }
+
+  async hasNumber(type: DocumentType, number: string): Promise<boolean> {
+    return (await this.db.$count(documents, and(eq(documents.type, type), eq(documents.number, number)))) > 0;
+  }
+
+  async add(document: StoredDocument): Promise<void> {
+    await this.db.insert(documents).values(document);
+  }
+
+  /** Also how a draft is issued. It throws for any other document, which rolls back changes to its lines too. */
+  async updateDraft({ id, ...changes }: Partial<StoredDocument> & { id: Id }): Promise<void> {
+    const changed = await this.db
+      .update(documents)
+      .set(changes)
+      .where(and(eq(documents.id, id), isDraft))
+      .returning({ id: documents.id });
+    if (changed.length === 0) throw new Error('Only a draft can be changed.');
+  }
+
+  async removeDraft(id: Id): Promise<void> {
+    await this.db.delete(documents).where(and(eq(documents.id, id), isDraft));
+  }
+
+  async setStanding(id: Id, { status, paidMinor, settledOn }: Standing): Promise<void> {
+    await this.db.update(documents).set({ status, paidMinor, settledOn }).where(eq(documents.id, id));
+  }
+
+  /** Also takes the mark off again, for a phone whose date had been set too far ahead. */
   async markOverdue(today: Day): Promise<void> {
+    const isInvoice = eq(documents.type, 'invoice');
     await this.db
       .update(documents)
       .set({ status: 'overdue' })
-      .where(
-        and(
-          eq(documents.type, 'invoice'),
-          inArray(documents.status, ['sent', 'partPaid']),
-          lt(documents.dueDate, today),
-        ),
-      );
+      .where(and(isInvoice, inArray(documents.status, ['sent', 'partPaid']), lt(documents.dueDate, today)));
+    await this.db
+      .update(documents)
+      .set({ status: sql`case when ${documents.paidMinor} > 0 then 'partPaid' else 'sent' end` })
+      .where(and(isInvoice, eq(documents.status, 'overdue'), gte(documents.dueDate, today)));
   }
 }

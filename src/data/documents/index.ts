@@ -1,11 +1,15 @@
 import type { Database } from '@/data/common/sql';
 
 import { DocsRepo } from './DocsRepo';
+import { LinesRepo } from './LinesRepo';
+import { PaymentsRepo } from './PaymentsRepo';
 
 export interface DocumentRepos {
   docs: DocsRepo;
+  lines: LinesRepo;
+  payments: PaymentsRepo;
 }
 
 export function documentRepos(db: Database): DocumentRepos {
-  return { docs: new DocsRepo(db) };
+  return { docs: new DocsRepo(db), lines: new LinesRepo(db), payments: new PaymentsRepo(db) };
 }

@@ -5,6 +5,7 @@ import type { CisRate } from '@/domain/business/types';
 import type {
   DocumentStatus,
   DocumentType,
+  DraftChoices,
   LineKind,
   Parties,
   PaymentMethod,
@@ -37,6 +38,7 @@ export const documents = sqliteTable('documents', {
   notes: text().notNull(),
   terms: text().notNull(),
   frozen: text({ mode: 'json' }).$type<Parties>(),
+  choices: text({ mode: 'json' }).$type<DraftChoices>(),
 });
 
 export const lineItems = sqliteTable('line_items', {

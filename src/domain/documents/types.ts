@@ -1,6 +1,7 @@
-import type { BusinessProfile, CisRate } from '@/domain/business/types';
-import type { ClientDetails } from '@/domain/clients/types';
+import type { Business, BusinessProfile, CisRate } from '@/domain/business/types';
+import type { Client, ClientDetails } from '@/domain/clients/types';
 import type { Currency, Day, Decimal, Id, Instant, Minor } from '@/domain/common/types';
+import type { Job } from '@/domain/jobs/types';
 
 export type DocumentType = 'quote' | 'invoice';
 export type DocumentStatus =
@@ -16,13 +17,20 @@ export type LineKind = (typeof LINE_KINDS)[number];
 export const PAYMENT_METHODS = ['bank', 'cash', 'card', 'other'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
-export interface LineDetails {
+/** What the builder enters for a line. */
+export interface LineEntry {
   description: string;
   qty: Decimal;
   unit: string;
   unitPriceMinor: Minor;
   kind: LineKind;
   taxable: boolean;
+}
+
+/** A line as its form holds it, finished or not. */
+export type TypedLine = Omit<LineEntry, 'unitPriceMinor'> & { price: string };
+
+export interface LineDetails extends LineEntry {
   /** The job's row that this line was pulled from, if any. */
   labourEntryId: Id | null;
   materialEntryId: Id | null;
@@ -90,12 +98,59 @@ export interface Document extends TaxTreatment, Totals {
   createdAt: Instant;
 }
 
-export interface Payment {
-  id: Id;
-  documentId: Id;
+/** What is settled for one draft. Whatever is absent follows the business's and the client's settings. */
+export interface DraftChoices {
+  deductsCis?: boolean;
+  reverseCharge?: boolean;
+  taxRate?: Decimal;
+  /** The dates were picked, so a past issue date is meant. */
+  dated?: boolean;
+  /** A correction is taxed as its original was, whatever has changed since. */
+  keepsOriginalTax?: boolean;
+  /** What the line editor held when the app was closed. */
+  unfinishedLine?: { id: Id; typed: TypedLine };
+}
+
+export interface StoredDocument extends Document {
+  /** Null once issued. */
+  choices: DraftChoices | null;
+}
+
+export type DocumentDates = Pick<Document, 'issueDate' | 'workDate' | 'dueDate'>;
+
+/** What a row in a list shows. Leave out a name that the screen already gives. */
+export type DocumentSummary = Pick<
+  Document,
+  'id' | 'type' | 'number' | 'status' | 'issueDate' | 'dueDate' | 'totalMinor' | 'paidMinor'
+> & { clientName?: string; jobName?: string };
+
+/** A document with all that its rules and its screen need. */
+export interface DocumentView {
+  document: StoredDocument;
+  lines: LineItem[];
+  payments: Payment[];
+  business: Business;
+  job: Job;
+  /** The job's present client. */
+  client: Client;
+  /** The quote that an invoice was made from. */
+  quote: Document | null;
+  /** The unvoided invoices, drafts included, of this quote or of this invoice's quote. */
+  liveInvoices: Document[];
+  /** The document that this one corrects, and the one that corrects it. */
+  original: Document | null;
+  correction: Document | null;
+}
+
+export interface PaymentDetails {
   date: Day;
   amountMinor: Minor;
   method: PaymentMethod;
+}
+
+export interface Payment extends PaymentDetails {
+  id: Id;
+  documentId: Id;
   createdAt: Instant;
 }
 

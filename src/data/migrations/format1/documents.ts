@@ -27,6 +27,7 @@ CREATE TABLE documents (
   notes TEXT NOT NULL,
   terms TEXT NOT NULL,
   frozen TEXT,
+  choices TEXT,
   CHECK ((status = 'draft') = (number IS NULL) AND (status = 'draft') = (frozen IS NULL))
 ) STRICT;
 CREATE UNIQUE INDEX documents_by_number ON documents (type, number);
@@ -36,7 +37,7 @@ CREATE INDEX documents_by_date ON documents (issue_date, created_at);
 CREATE INDEX documents_by_status ON documents (type, status, due_date, total_minor, paid_minor);
 CREATE INDEX documents_by_settlement ON documents (settled_on, status, total_minor) WHERE settled_on IS NOT NULL;
 CREATE INDEX documents_by_quote ON documents (source_quote_id) WHERE source_quote_id IS NOT NULL;
-CREATE INDEX documents_by_original ON documents (corrects_id) WHERE corrects_id IS NOT NULL;
+CREATE UNIQUE INDEX documents_by_original ON documents (corrects_id) WHERE corrects_id IS NOT NULL;
 
 CREATE TABLE line_items (
   id TEXT PRIMARY KEY,
@@ -53,6 +54,7 @@ CREATE TABLE line_items (
   material_entry_id TEXT REFERENCES material_entries (id) ON DELETE SET NULL
 ) STRICT;
 CREATE INDEX lines_by_document ON line_items (document_id, sort);
+CREATE INDEX lines_by_description ON line_items (description COLLATE NOCASE);
 CREATE INDEX lines_by_labour ON line_items (labour_entry_id) WHERE labour_entry_id IS NOT NULL;
 CREATE INDEX lines_by_material ON line_items (material_entry_id) WHERE material_entry_id IS NOT NULL;
 

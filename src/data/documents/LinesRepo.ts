@@ -1,0 +1,76 @@
+import { and, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+
+import { insertAll, upsert, type Database } from '@/data/common/sql';
+import type { Id } from '@/domain/common/types';
+import type { LineEntry, LineItem } from '@/domain/documents/types';
+
+import { documents, lineItems } from './tables';
+
+const { description, qty, unit, unitPriceMinor, kind, taxable } = lineItems;
+const entryOrder = sql`${lineItems}.rowid`;
+
+// Any word is looked for in this many of the latest lines. Older ones are found by how they start.
+const RECENT_LINES = 1_000;
+const MOST_WORDS = 8;
+const LAST_CHARACTER = '\u{10ffff}';
+
+export class LinesRepo {
+  constructor(private readonly db: Database) {}
+
+  of(documentIds: Id[]): Promise<LineItem[]> {
+    return this.db
+      .select()
+      .from(lineItems)
+      .where(inArray(lineItems.documentId, documentIds))
+      .orderBy(lineItems.documentId, lineItems.sort);
+  }
+
+  addAll(lines: readonly LineItem[]): Promise<void> {
+    return insertAll(this.db, lineItems, lines);
+  }
+
+  save(line: LineItem): Promise<void> {
+    return upsert(this.db, lineItems, line);
+  }
+
+  async remove(id: Id): Promise<void> {
+    await this.db.delete(lineItems).where(eq(lineItems.id, id));
+  }
+
+  /** Frees the place `sort` by moving the lines from there on down by one. */
+  async makeRoom(documentId: Id, sort: number): Promise<void> {
+    await this.db
+      .update(lineItems)
+      .set({ sort: sql`${lineItems.sort} + 1` })
+      .where(and(eq(lineItems.documentId, documentId), sql`${lineItems.sort} >= ${sort}`));
+  }
+
+  /** The latest line with each description that fits what has been typed. */
+  async like(typed: string, limit: number): Promise<LineEntry[]> {
+    const words = typed.split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
+    const isRecent = sql`${entryOrder} > (select max(rowid) from ${lineItems}) - ${RECENT_LINES}`;
+    const holdsWords = words.map((word) => sql`instr(lower(${description}), lower(${word})) > 0`);
+    const recent = await this.latest(and(isRecent, ...holdsWords), desc(sql`max(${entryOrder})`), limit);
+    if (recent.length === limit || words.length === 0) return recent;
+
+    const start = typed.trim();
+    const starts = sql`${description} collate nocase between ${start} and ${start + LAST_CHARACTER}`;
+    const older = await this.latest(starts, sql`${description} collate nocase`, limit);
+    const isNew = (line: LineEntry): boolean => !recent.some((seen) => seen.description === line.description);
+    return [...recent, ...older.filter(isNew)].slice(0, limit);
+  }
+
+  /** Lines of invoices made from quotes are left out: they are copies, or stages. */
+  private async latest(where: SQL | undefined, order: SQL, limit: number): Promise<LineEntry[]> {
+    // With one max(), SQLite takes the other columns from the row that has it.
+    const rows = await this.db
+      .select({ description, qty, unit, unitPriceMinor, kind, taxable, entered: sql`max(${entryOrder})` })
+      .from(lineItems)
+      .crossJoin(documents)
+      .where(and(eq(documents.id, lineItems.documentId), isNull(documents.sourceQuoteId), where))
+      .groupBy(sql`${description} collate nocase`)
+      .orderBy(order)
+      .limit(limit);
+    return rows.map(({ entered, ...line }) => line);
+  }
+}

@@ -1,0 +1,36 @@
+import { eq } from 'drizzle-orm';
+
+import { firstOf, upsert, type Database } from '@/data/common/sql';
+import type { Id } from '@/domain/common/types';
+import type { Payment } from '@/domain/documents/types';
+
+import { payments } from './tables';
+
+export class PaymentsRepo {
+  constructor(private readonly db: Database) {}
+
+  find(id: Id): Promise<Payment | null> {
+    return firstOf(this.db.select().from(payments).where(eq(payments.id, id)));
+  }
+
+  /** Oldest first. */
+  of(documentId: Id): Promise<Payment[]> {
+    return this.db
+      .select()
+      .from(payments)
+      .where(eq(payments.documentId, documentId))
+      .orderBy(payments.date, payments.createdAt);
+  }
+
+  save(payment: Payment): Promise<void> {
+    return upsert(this.db, payments, payment);
+  }
+
+  async remove(id: Id): Promise<void> {
+    await this.db.delete(payments).where(eq(payments.id, id));
+  }
+
+  async move(fromId: Id, toId: Id): Promise<void> {
+    await this.db.update(payments).set({ documentId: toId }).where(eq(payments.documentId, fromId));
+  }
+}

@@ -1,0 +1,128 @@
+import type { Repos } from '@/data/repos';
+import { refuseIf } from '@/domain/common/refusal';
+import type { Decimal, Id } from '@/domain/common/types';
+import { whyNotDates, whyNotEdit } from '@/domain/documents/allowed';
+import { blankDraft, isUntouched, reissuedOn, upToDate } from '@/domain/documents/drafts';
+import type {
+  Document,
+  DocumentDates,
+  DocumentType,
+  DocumentView,
+  DraftChoices,
+} from '@/domain/documents/types';
+import type { Services } from '@/store/services';
+
+import { settingOf, viewOf } from './view';
+
+export async function draftOf(repos: Repos, id: Id): Promise<DocumentView> {
+  const view = await viewOf(repos, id);
+  refuseIf(whyNotEdit(view.document));
+  return view;
+}
+
+/** Stores a draft's own row, with totals to match the lines in `view`. */
+export function storeDraft(repos: Repos, view: DocumentView, choices?: DraftChoices): Promise<void> {
+  const document = { ...view.document, choices: { ...view.document.choices, ...choices } };
+  return repos.docs.updateDraft(upToDate({ ...view, document }).document);
+}
+
+export async function startDraft(
+  { clock }: Services,
+  repos: Repos,
+  { id, jobId, type }: Pick<Document, 'id' | 'jobId' | 'type'>,
+): Promise<DocumentView> {
+  return blankDraft(type, await settingOf(repos, jobId), { id, today: clock.today(), now: clock.now() });
+}
+
+export function createDraft(services: Services, jobId: Id, type: DocumentType): Promise<Id> {
+  return services.records.write(async (repos) => {
+    const { document } = await startDraft(services, repos, { id: services.newId(), jobId, type });
+    await repos.docs.add(document);
+    return document.id;
+  });
+}
+
+/** Keeps the drafts' figures in lists right. For any write that changes the profile, or a job's client. */
+export async function refreshDrafts(repos: Repos, jobId?: Id): Promise<void> {
+  for (const id of await repos.docs.draftIds(jobId)) await storeDraft(repos, await viewOf(repos, id));
+}
+
+export function setDates({ records }: Services, id: Id, dates: DocumentDates): Promise<void> {
+  return records.write(async (repos) => {
+    const view = await draftOf(repos, id);
+    refuseIf(whyNotDates(dates), 'dueDate');
+    await storeDraft(repos, { ...view, document: { ...view.document, ...dates } }, { dated: true });
+  });
+}
+
+export function dateToday({ records, clock }: Services, id: Id): Promise<void> {
+  return records.write(async (repos) => {
+    const view = await draftOf(repos, id);
+    const document = { ...view.document, ...reissuedOn(view.document, clock.today()) };
+    await storeDraft(repos, { ...view, document });
+  });
+}
+
+export function setTaxRate({ records }: Services, id: Id, taxRate: Decimal): Promise<void> {
+  return records.write(async (repos) => storeDraft(repos, await draftOf(repos, id), { taxRate }));
+}
+
+export function takeTodaysTax({ records }: Services, id: Id): Promise<void> {
+  return records.write(async (repos) =>
+    storeDraft(repos, await draftOf(repos, id), { keepsOriginalTax: false }),
+  );
+}
+
+/** Sets this draft, and what the client's next documents start with. */
+export function setClientTax(
+  { records }: Services,
+  id: Id,
+  answer: { deductsCis: boolean } | { reverseCharge: boolean },
+): Promise<void> {
+  return records.write(async (repos) => {
+    const view = await draftOf(repos, id);
+    const client = { ...view.client, ...answer };
+    await repos.clients.save(client);
+    await storeDraft(repos, view, answer);
+    // Its other drafts that were waiting for the answer take it too.
+    if (view.client.deductsCis === null) await refreshDrafts(repos, view.job.id);
+  });
+}
+
+/** Runs as the builder types, so no screen reads again for it. */
+export function setWording(
+  { records }: Services,
+  id: Id,
+  { notes, terms }: Pick<Document, 'notes' | 'terms'>,
+): Promise<void> {
+  return records.writeQuietly(({ docs }) => docs.updateDraft({ id, notes, terms }));
+}
+
+/** What `restoreDraft` needs to undo a deletion. */
+export type DeletedDraft = Pick<DocumentView, 'document' | 'lines'>;
+
+export function deleteDraft({ records }: Services, id: Id): Promise<DeletedDraft> {
+  return records.write(async (repos) => {
+    const { document, lines } = await draftOf(repos, id);
+    await repos.docs.removeDraft(id);
+    return { document, lines };
+  });
+}
+
+export function restoreDraft({ records }: Services, { document, lines }: DeletedDraft): Promise<void> {
+  return records.write(async (repos) => {
+    if (await repos.docs.find(document.id)) return;
+    const { client } = await settingOf(repos, document.jobId);
+    const rival = document.correctsId && (await viewOf(repos, document.correctsId)).correction;
+    refuseIf(rival ? 'Another correction has been started since.' : null);
+    await repos.docs.add({ ...document, clientId: client.id });
+    await repos.lines.addAll(lines);
+  });
+}
+
+/** For leaving a draft that was opened by mistake. */
+export function discardIfUntouched({ records }: Services, id: Id): Promise<void> {
+  return records.write(async (repos) => {
+    if ((await repos.docs.find(id)) && isUntouched(await viewOf(repos, id))) await repos.docs.removeDraft(id);
+  });
+}

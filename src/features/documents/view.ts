@@ -1,0 +1,60 @@
+import type { Repos } from '@/data/repos';
+import { found } from '@/domain/common/refusal';
+import type { Id, Minor } from '@/domain/common/types';
+import { partiesOf, upToDate } from '@/domain/documents/drafts';
+import { isLive } from '@/domain/documents/status';
+import type { DocumentView, PrintableDocument } from '@/domain/documents/types';
+import { moneyAsIssued } from '@/lib/documents/pdf/money';
+import type { Services } from '@/store/services';
+
+export async function settingOf(
+  repos: Repos,
+  jobId: Id,
+): Promise<Pick<DocumentView, 'business' | 'job' | 'client'>> {
+  const job = found(await repos.jobs.find(jobId), 'job');
+  const client = found(await repos.clients.find(job.clientId), 'client');
+  return { job, client, business: await repos.business.get() };
+}
+
+/** Every screen and every write starts here, so a draft is issued with the figures that were shown. */
+export async function viewOf(repos: Repos, id: Id): Promise<DocumentView> {
+  const document = found(await repos.docs.find(id), 'document');
+  const { type, status, sourceQuoteId, correctsId, paidMinor } = document;
+  const standsAlone = status === 'draft' && sourceQuoteId === null && correctsId === null;
+  const linked = standsAlone ? [] : await repos.docs.linkedTo(document);
+  // A quote's draft correction answers for the invoices of the quote that it would replace.
+  const quoteId = type === 'invoice' ? sourceQuoteId : status === 'draft' ? correctsId : id;
+  return upToDate({
+    ...(await settingOf(repos, document.jobId)),
+    document,
+    lines: await repos.lines.of([id]),
+    payments: paidMinor > 0 ? await repos.payments.of(id) : [],
+    quote: linked.find((other) => other.id === sourceQuoteId) ?? null,
+    liveInvoices: linked.filter(
+      (other) => quoteId !== null && other.sourceQuoteId === quoteId && isLive(other),
+    ),
+    original: linked.find((other) => other.id === correctsId) ?? null,
+    correction: linked.find((other) => other.correctsId === id) ?? null,
+  });
+}
+
+export function loadDocument({ records }: Services, id: Id): Promise<DocumentView> {
+  return records.read((repos) => viewOf(repos, id));
+}
+
+/** Formats a stored amount as the client sees it: in the currency that the document was issued in. */
+export function moneyFor({ document, business }: DocumentView): (amount: Minor) => string {
+  return moneyAsIssued(business.currency, document.frozen?.currency ?? business.currency);
+}
+
+export async function loadPrintable(services: Services, id: Id): Promise<PrintableDocument> {
+  const view = await loadDocument(services, id);
+  return {
+    document: view.document,
+    parties: partiesOf(view),
+    lines: view.lines,
+    payments: view.payments,
+    sourceQuoteNumber: view.quote?.number ?? null,
+    correctsNumber: view.original?.number ?? null,
+  };
+}

@@ -1,0 +1,48 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+
+import type { RowProps } from '@/components/list/Row';
+import type { Day, Minor } from '@/domain/common/types';
+import { balanceOf, daysLate, isOwing } from '@/domain/documents/status';
+import type { DocumentStatus, DocumentSummary } from '@/domain/documents/types';
+import { dotted, formatDay } from '@/lib/common/format';
+import { DOCUMENT_STATUS_LABELS } from '@/lib/common/labels';
+import { documentName, lateness } from '@/lib/documents/words';
+import type { Tone } from '@/theme/palette';
+
+const STATUS_TONES: Record<DocumentStatus, Tone> = {
+  draft: 'quiet',
+  sent: 'warning',
+  accepted: 'primary',
+  declined: 'quiet',
+  partPaid: 'warning',
+  paid: 'primary',
+  overdue: 'danger',
+  void: 'quiet',
+};
+
+export function statusPill(status: DocumentStatus): { label: string; tone: Tone } {
+  return { label: DOCUMENT_STATUS_LABELS[status], tone: STATUS_TONES[status] };
+}
+
+/** An invoice that is owed shows its balance, and any other document its total. */
+export function documentRow(
+  summary: DocumentSummary,
+  { money, today }: { money: (amount: Minor) => string; today: Day },
+): RowProps {
+  const { type, status, clientName, jobName } = summary;
+  const late = daysLate(summary, today);
+  const owing = isOwing(summary);
+  const due = late > 0 ? lateness(late) : `Due ${formatDay(summary.dueDate)}`;
+  const when = owing ? due : formatDay(summary.issueDate);
+  return {
+    icon: type === 'quote' ? FileText : ReceiptText,
+    iconTone: late > 0 ? 'danger' : 'primary',
+    title: documentName(summary),
+    // Lateness leads, as a long name would push it out of sight.
+    detail: late > 0 ? dotted(when, clientName, jobName) : dotted(clientName, jobName, when),
+    amount: money(owing ? balanceOf(summary) : summary.totalMinor),
+    amountTone: status === 'void' || status === 'declined' ? 'quiet' : 'text',
+    pill: statusPill(status),
+  };
+}
