@@ -18,6 +18,7 @@ export function Toast({
   message,
   failed,
   action,
+  onGone,
   onDone,
 }: ToastRequest & { onDone: () => void }): ReactElement {
   const styles = useStyles();
@@ -29,6 +30,7 @@ export function Toast({
     const timer = setTimeout(onDone, lingers ? motion.toastToActOn : motion.toast);
     return () => clearTimeout(timer);
   }, [message, lingers, onDone]);
+  useEffect(() => onGone, [onGone]);
 
   return (
     <View style={[styles.frame, { top }]}>

@@ -17,6 +17,8 @@ export interface ToastRequest {
   message: string;
   failed?: boolean;
   action?: { label: string; onPress: Task };
+  /** It has left the screen, so its action can no longer be taken. */
+  onGone?: () => void;
 }
 
 export interface Question {

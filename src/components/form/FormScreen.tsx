@@ -19,6 +19,8 @@ interface Props<Typed extends FieldValues, Values> {
   saveLabel?: string;
   /** Something other than typing would be lost by leaving, such as a photo. */
   unsaved?: boolean;
+  /** Says what leaving would lose, where that is more than the typing. */
+  leaveMessage?: string;
   /** True once the record is deleted, so that leaving asks no question. */
   gone?: () => boolean;
   /** Icon buttons at the top right. */
@@ -55,7 +57,10 @@ export function FormScreen<Typed extends FieldValues, Values>(props: Props<Typed
   });
 
   usePreventRemove(isDirty || unsaved, async ({ data }) => {
-    const question = { title: 'Leave without saving?', message: 'What you entered here will be lost.' };
+    const question = {
+      title: 'Leave without saving?',
+      message: props.leaveMessage ?? 'What you entered here will be lost.',
+    };
     if (saving.current || gone?.() || (await ask({ ...question, yes: 'Leave', no: 'Stay', danger: true }))) {
       navigation.dispatch(data.action);
     }

@@ -7,8 +7,8 @@ import type { Instant, StoredPath } from '@/domain/common/types';
 import { countRows, eachPart, insertPart, type Part } from './rows';
 import { quoted, storedTables, withoutTriggers, type StoredTable } from './schema';
 
-/** A drive that is being measured belongs to this phone, and holds positions. */
-const THIS_PHONE_ONLY = ['current_measure'];
+/** The drive that is being measured, and the list of files to clear away, belong to this phone. */
+const THIS_PHONE_ONLY = ['current_measure', 'loose_photos'];
 const BAD_ROW = /constraint|malformed|cannot store|mismatch/i;
 
 const isRecords = ({ name }: StoredTable): boolean => !THIS_PHONE_ONLY.includes(name);

@@ -3,7 +3,7 @@ import { strFromU8 } from 'fflate';
 import { badBackup, isPicturePath } from '@/domain/backup/rules';
 import { isCurrency } from '@/domain/common/currency';
 import { stage, type Progress } from '@/domain/common/progress';
-import type { StoredPath } from '@/domain/common/types';
+import { sweepPhotos } from '@/features/receipts/storedPhotos';
 import type { Services } from '@/store/services';
 
 import { openArchive, type Archive } from './archive';
@@ -25,15 +25,19 @@ export async function chooseBackup({ files, records }: Services): Promise<Archiv
 
 /** Pictures have unique names and never change, so the backup's go in beside the phone's and replace none. */
 async function addPictures(
-  { files }: Services,
+  { files, records }: Services,
   archive: Archive,
-  added: StoredPath[],
   progress: Progress,
 ): Promise<void> {
+  const pictures = archive.manifest.files;
+  // Marked as loose until the new records claim them, so they are swept up however the restore ends.
+  await records.writeQuietly(async ({ backup, loosePhotos }) => {
+    const inUse = new Set(await backup.picturePaths());
+    await loosePhotos.expect([ARRIVING, ...pictures.filter((path) => !inUse.has(path))]);
+  });
   const present = new Set(
     [...(await files.list('receipts')), ...(await files.list('logos'))].map(({ path }) => path),
   );
-  const pictures = archive.manifest.files;
   for (const [at, path] of pictures.entries()) {
     await progress(at / pictures.length);
     const content = await archive.read(path);
@@ -41,18 +45,12 @@ async function addPictures(
     // Moved into place whole, so that being killed cannot leave half a photo under a real name.
     await files.write(ARRIVING, content);
     await files.move(ARRIVING, path);
-    added.push(path);
   }
 }
 
-/** Returns the pictures that only the old records used. */
-function replaceRecords(
-  { records, clock }: Services,
-  archive: Archive,
-  progress: Progress,
-): Promise<StoredPath[]> {
+function replaceRecords({ records, clock }: Services, archive: Archive, progress: Progress): Promise<void> {
   const allParts = archive.manifest.tables.flatMap(({ parts }) => parts).length;
-  return records.write(async ({ backup, business, docs }) => {
+  return records.write(async ({ backup, business, docs, loosePhotos }) => {
     const [before, oldPictures] = [await business.find(), await backup.picturePaths()];
     let partsDone = 0;
     await backup.replaceWith(archive.manifest, async (name) => {
@@ -62,29 +60,27 @@ function replaceRecords(
 
     const restored = await business.find();
     if (restored === null || !isCurrency(restored.currency)) throw badBackup('damaged');
-    const pictures = new Set(await backup.picturePaths());
-    if (![...pictures].every(isPicturePath)) throw badBackup('unsafePath');
+    const pictures = await backup.picturePaths();
+    if (!pictures.every(isPicturePath)) throw badBackup('unsafePath');
     await business.update({
       nextQuoteNo: Math.max(restored.nextQuoteNo, before?.nextQuoteNo ?? 1),
       nextInvoiceNo: Math.max(restored.nextInvoiceNo, before?.nextInvoiceNo ?? 1),
     });
     await docs.markOverdue(clock.today());
-    return oldPictures.filter((path) => !pictures.has(path));
+    await loosePhotos.expect(oldPictures);
+    await loosePhotos.forget(pictures);
   });
 }
 
 /** The old records and their photos stay whole until the one commit that puts the new ones in their place. */
 export async function restore(services: Services, archive: Archive, progress: Progress): Promise<'restored'> {
-  const { files, settings } = services;
-  const added: StoredPath[] = [];
-  let unused = added;
   try {
-    await addPictures(services, archive, added, stage(progress, 0, 1 - RECORDS_SHARE));
-    unused = await replaceRecords(services, archive, stage(progress, 1 - RECORDS_SHARE, 1));
+    await addPictures(services, archive, stage(progress, 0, 1 - RECORDS_SHARE));
+    await replaceRecords(services, archive, stage(progress, 1 - RECORDS_SHARE, 1));
   } finally {
-    // A file that cannot be removed only takes up room, and is swept at a later start.
-    for (const path of [...unused, ARRIVING]) await files.remove(path).catch(() => undefined);
+    // What cannot be swept now only takes up room, and goes at a later start.
+    await sweepPhotos(services).catch(() => undefined);
   }
-  await settings.set('lastBackupOn', archive.manifest.madeOn);
+  await services.settings.set('lastBackupOn', archive.manifest.madeOn);
   return 'restored';
 }
