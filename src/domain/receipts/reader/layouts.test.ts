@@ -1,5 +1,5 @@
-import { PARTINGS, printed } from '@testing/receipts/print';
-import { ROAD_SAMPLES, TRADE_SAMPLES } from '@testing/receipts/samples';
+import { PARTINGS, printed } from '@testing/reader/print';
+import { ROAD_SAMPLES, TRADE_SAMPLES } from '@testing/reader/samples';
 import fc from 'fast-check';
 
 import { readReceipt } from './readReceipt';

@@ -1,4 +1,4 @@
-import { printed } from '@testing/receipts/print';
+import { printed } from '@testing/reader/print';
 
 import { readReceipt } from './readReceipt';
 
