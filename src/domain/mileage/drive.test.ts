@@ -117,6 +117,11 @@ describe('an interruption', () => {
 
   test.each<[string, Fix[], number]>([
     ['an unbroken drive', road(0, 200), 203],
+    [
+      'a quiet wait before setting off',
+      [fixAt(-1, 0), ...everySecond(90, 290, (s) => fixAt(s, (s - 90) * 15))],
+      290,
+    ],
     ['a tunnel on a long drive', [...road(0, 900), ...road(960, 1800)], 1800],
     [
       'a quiet spell at the lights',

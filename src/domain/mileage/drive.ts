@@ -81,6 +81,10 @@ function adoptRival(drive: Drive, track: Track, rival: Track): Drive {
   };
 }
 
+function isOnlyCached({ startedAt }: Drive, { fixes, last }: Track): boolean {
+  return fixes === 1 && last.time < startedAt - STALE_SECONDS * 1000;
+}
+
 function hasWon(rival: Track, track: Track): boolean {
   if (track.metres === 0) return rival.metres > 0 || rival.fixes > Math.max(track.fixes, RIVAL_FIXES);
   return rival.metres > 0 && secondsBetween(rival.first, rival.last) >= RIVAL_SECONDS;
@@ -97,9 +101,9 @@ function addPoint(drive: Drive, point: Point, standing: boolean): Drive {
     return drive;
   }
   // A phone often opens with the last place it knew, or with a guess.
-  const wasCached = last.time < drive.startedAt && seconds > STALE_SECONDS;
+  const wasCached = isOnlyCached(drive, track) && seconds > STALE_SECONDS;
   const wasGuess = last.accuracy > Math.max(ROUGH, 2 * point.accuracy) && seconds < GAP_SECONDS;
-  if ((track.fixes === 1 && wasCached) || (track.metres === 0 && wasGuess)) {
+  if (wasCached || (track.metres === 0 && wasGuess)) {
     return { ...drive, track: trackFrom(point), rival: null };
   }
 
@@ -134,7 +138,7 @@ export function addFixes(drive: Drive, fixes: readonly Fix[], now: number): Driv
     .sort((a, b) => a.time - b.time)
     .reduce(addFix, drive);
   if (next.track === drive.track && !next.rival?.metres) return next;
-  const isLive = next.track !== null && next.track.fixes > 1;
+  const isLive = next.track !== null && !isOnlyCached(next, next.track);
   return { ...next, firstHeardAt: drive.firstHeardAt ?? (isLive ? now : null), lastHeardAt: now };
 }
 

@@ -20,8 +20,9 @@ export function BandCard({ year, vehicle }: { year: MileageYear; vehicle: Vehicl
   if (!rates?.band || room === null) return null;
 
   const limit = lengthOf(rates.band.limit, unit);
-  const left = room - year.travelled[vehicle];
-  const progress = `${formatNumber(distanceIn(unit, limit - left, 1))} of ${formatDistance(rates.band.limit, unit)}`;
+  const used = distanceIn(unit, limit - room + year.travelled[vehicle], 1);
+  const left = limit - lengthOf(used, unit);
+  const progress = `${formatNumber(used)} of ${formatDistance(rates.band.limit, unit)}`;
   const [rate, rateAfter] = [rates.rate, rates.band.rateAfter].map((each) => formatRate(each, currency));
   return (
     <Card>
@@ -40,6 +41,11 @@ export function BandCard({ year, vehicle }: { year: MileageYear; vehicle: Vehicl
             ? `${formatLength(left, unit)} left at ${rate}, then ${rateAfter} ${PER_UNIT[unit]}`
             : `The rest of the year is at ${rateAfter} ${PER_UNIT[unit]}`}
         </Text>
+        {room < limit && (
+          <Text variant="small" tone="quiet">
+            {`Includes ${formatLength(limit - room, unit)} already driven`}
+          </Text>
+        )}
       </Column>
     </Card>
   );

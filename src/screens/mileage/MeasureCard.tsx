@@ -51,7 +51,7 @@ export function MeasureCard({ unit, onStopped }: Props): ReactElement | null {
   const question = { title: 'Discard this trip?', message: 'The distance measured will be lost.' };
   return (
     <Card>
-      <Column gap="sm">
+      <Column>
         <Inline>
           <Fill>
             <Text variant="strong">{running ? 'Measuring your trip' : 'Trip not saved yet'}</Text>
@@ -60,14 +60,16 @@ export function MeasureCard({ unit, onStopped }: Props): ReactElement | null {
             <Pill label={hasSignal ? 'GPS on' : 'Waiting for GPS'} tone={hasSignal ? 'primary' : 'warning'} />
           )}
         </Inline>
-        {(measure.stage === 'running' || measure.doubt === null) && (
-          <Text variant="display" figures>
-            {formatDistance(measuredDistance(metres, unit), unit)}
+        <Column gap="xs">
+          {(measure.stage === 'running' || measure.doubt === null) && (
+            <Text variant="display" figures>
+              {formatDistance(measuredDistance(metres, unit), unit)}
+            </Text>
+          )}
+          <Text variant="small" tone="quiet">
+            {noteOn(measure)}
           </Text>
-        )}
-        <Text variant="small" tone="quiet">
-          {noteOn(measure)}
-        </Text>
+        </Column>
         <Pair>
           <Button
             look="outlined"

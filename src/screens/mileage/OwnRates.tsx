@@ -66,7 +66,7 @@ function VehicleRate({ control, vehicle, currency }: Props): ReactElement {
 
   return (
     <Card>
-      <Column gap="sm">
+      <Column>
         <NumberField
           {...rateField}
           name={`${path}.rate`}

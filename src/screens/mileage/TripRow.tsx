@@ -21,7 +21,9 @@ import { useTripActions } from './useTripActions';
 const VEHICLE_ICONS: Record<Vehicle, Glyph> = { carVan: Van, motorcycle: Motorbike, bicycle: Bike };
 
 function howFar({ claimParts, distance, unit, returnTrip }: Trip, currency: Currency): string {
-  if (claimParts.length > 1) return claimParts.map((part) => formatPart(part, currency)).join(' + ');
+  // The line may break between the two parts, and not inside one.
+  const parts = claimParts.map((part) => formatPart(part, currency).replace(/ /g, '\u00a0'));
+  if (parts.length > 1) return parts.join(' + ');
   return `${formatDistance(distance, unit)}${returnTrip ? ' each way' : ''}`;
 }
 

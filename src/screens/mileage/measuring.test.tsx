@@ -1,0 +1,121 @@
+import { everySecond, fixAt } from '@testing/drives';
+import { launch, relaunch, see, seeNo, seeValue, tap, type } from '@testing/phone';
+import { addJob, servicesFor } from '@testing/services';
+import { addTrip } from '@testing/trips';
+
+const SET_OFF = new Date(2027, 0, 6, 8).getTime();
+/** A mile every 100 seconds. */
+const PACE = 16.09344;
+
+async function onTheMileageTab() {
+  const services = await servicesFor();
+  let now = SET_OFF;
+  services.clock.now = () => new Date(now).toISOString();
+  const drive = async (from: number, to: number) => {
+    for (const fix of everySecond(from, to, (second) => fixAt(second, second * PACE, 0, {}, SET_OFF))) {
+      now = fix.time;
+      await services.locator.report([fix]);
+    }
+  };
+  const kill = async () => {
+    await services.locator.stop();
+    await relaunch(services);
+    await tap('Mileage');
+  };
+  const stored = async () =>
+    JSON.stringify(await services.connection.query('select * from current_measure', []));
+  await launch(services);
+  await tap('Mileage');
+  return { services, drive, kill, stored };
+}
+
+it('measures a drive across kills of the app, and keeps no position after Stop', async () => {
+  const { services, drive, kill, stored } = await onTheMileageTab();
+  await tap('Measure with GPS');
+  await see('Waiting for GPS');
+  await drive(0, 100);
+  await see('1 mile');
+  await kill();
+  await see('1 mile');
+  await drive(90, 250);
+  await tap('Stop');
+  await seeValue('Distance', '2.5');
+  expect(services.locator.running).toBe(false);
+  expect(await stored()).not.toMatch('latitude');
+
+  await kill();
+  await see('Trip not saved yet');
+  await tap('Finish trip');
+  await see('Claim: £1.38');
+  await tap('Save trip');
+  await see('To claim for 2026/27: £1.38');
+  expect(await stored()).toBe('[]');
+});
+
+it("measures from inside the form, in place of a job's last distance", async () => {
+  const { services, drive } = await onTheMileageTab();
+  await addTrip(services, { jobId: await addJob(services), toText: '2 Site Road, Leeds' });
+  await tap('Add trip');
+  await tap(/^Job: /);
+  await tap(/^Kitchen extension/);
+  await seeValue('Distance', '10');
+  await tap('Return trip');
+  await tap('Measure with GPS');
+  await see('Measuring your trip');
+  await drive(0, 200);
+  await tap('Stop');
+  await see('GPS measured 2 miles. Check the trip, then save it.');
+  await see('Claim: £1.10');
+  await seeValue('To', '2 Site Road, Leeds');
+});
+
+it('asks for the distance when measuring was interrupted', async () => {
+  const { drive } = await onTheMileageTab();
+  await tap('Measure with GPS');
+  await see('Measuring your trip');
+  await drive(0, 100);
+  await drive(490, 500);
+  await tap('Stop');
+  await see('Measuring was interrupted, and only saw 5 miles of the trip. Enter the distance yourself.');
+  await seeValue('Distance', '');
+  await type('Distance', '6');
+  await tap('Save trip');
+  await see('To claim for 2026/27: £3.30');
+  await seeNo('Trip not saved yet');
+});
+
+it('says to keep the app open where fixes stop out of sight, and discards a drive', async () => {
+  const { services, stored } = await onTheMileageTab();
+  services.locator.worksOutOfSight = false;
+  await tap('Measure with GPS');
+  await see(/^Keep this app open/);
+  await tap('Discard');
+  await tap('Discard trip');
+  await see('Measure with GPS');
+  expect([services.locator.running, await stored()]).toEqual([false, '[]']);
+});
+
+it.each([
+  ['approximate', /^Only your approximate location/],
+  ['off', /^Location is turned off/],
+] as const)('measures nothing when location is %s', async (answer, words) => {
+  const { services } = await onTheMileageTab();
+  services.locator.answer = answer;
+  await tap('Measure with GPS');
+  await see(words);
+  await seeValue('Distance', '');
+  expect(services.locator.running).toBe(false);
+});
+
+it('leaves manual entry only after a refusal', async () => {
+  const { services } = await onTheMileageTab();
+  services.locator.answer = 'refused';
+  await tap('Measure with GPS');
+  await tap('Open settings');
+  await seeNo('Measure with GPS');
+  await type('Distance', '4');
+  await tap('Save trip');
+  await see('To claim for 2026/27: £2.20');
+  await seeNo('Measure with GPS');
+  expect(services.locator.settingsOpened).toBe(1);
+});
