@@ -30,7 +30,7 @@ const PICTURES = [
 ];
 
 async function main(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM });
   for (const { name, size, drawing } of PICTURES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(
