@@ -1,10 +1,11 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import type { TextStyle } from 'react-native';
 
-export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold };
+export const FONT_FILES = {
+  Inter_400Regular: require('../../assets/fonts/Inter_400Regular.ttf') as number,
+  Inter_600SemiBold: require('../../assets/fonts/Inter_600SemiBold.ttf') as number,
+  Inter_700Bold: require('../../assets/fonts/Inter_700Bold.ttf') as number,
+  Inter_800ExtraBold: require('../../assets/fonts/Inter_800ExtraBold.ttf') as number,
+};
 
 type Face = keyof typeof FONT_FILES;
 
