@@ -3,6 +3,7 @@ import { withLocalRules } from '@/domain/business/rules';
 import { minorDigits } from '@/domain/common/currency';
 import { refuseIf } from '@/domain/common/refusal';
 import type { Currency } from '@/domain/common/types';
+import { refreshDrafts } from '@/features/documents/drafts';
 import { formatMoney } from '@/lib/common/format';
 import type { Services } from '@/store/services';
 
@@ -30,5 +31,6 @@ export function changeCurrency({ records }: Services, to: Currency): Promise<voi
     refuseIf(await whyNot(repos, business.currency, to), 'currency');
     await repos.amounts.rescale(minorDigits(to) - minorDigits(business.currency));
     await repos.business.save(withLocalRules({ ...business, currency: to }));
+    await refreshDrafts(repos);
   });
 }

@@ -2,10 +2,12 @@ import { NEW_BUSINESS, whyCounterCannotChange, withLocalRules } from '@/domain/b
 import type { BusinessProfile, Numbering, SavedWording } from '@/domain/business/types';
 import { Refusal, refuseIf } from '@/domain/common/refusal';
 import type { StoredPath } from '@/domain/common/types';
+import { refreshDrafts } from '@/features/documents/drafts';
 import type { Services } from '@/store/services';
 
 export function saveProfile({ records }: Services, profile: BusinessProfile): Promise<void> {
-  return records.write(async ({ business }) => {
+  return records.write(async (repos) => {
+    const { business } = repos;
     const saved = await business.find();
     if (saved && saved.currency !== profile.currency && (await business.hasRecords())) {
       throw new Refusal(
@@ -14,6 +16,7 @@ export function saveProfile({ records }: Services, profile: BusinessProfile): Pr
       );
     }
     await business.save(withLocalRules({ ...(saved ?? NEW_BUSINESS), ...profile }));
+    await refreshDrafts(repos);
   });
 }
 
