@@ -1,5 +1,88 @@
-import type { Database } from '@/data/common/sql';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+
+import { total, within, type Database } from '@/data/common/sql';
+import { documents, payments } from '@/data/documents/tables';
+import { jobs } from '@/data/jobs/tables';
+import type { Minor, Month, Page } from '@/domain/common/types';
+import type { DocumentSummary } from '@/domain/documents/types';
+import {
+  TILES,
+  type AsOf,
+  type DocumentSearch,
+  type MonthReceived,
+  type Tally,
+  type Tile,
+} from '@/domain/overview/types';
+
+import { matches, passes, worth } from './filters';
+
+const SUMMARY = {
+  id: documents.id,
+  type: documents.type,
+  number: documents.number,
+  status: documents.status,
+  issueDate: documents.issueDate,
+  dueDate: documents.dueDate,
+  totalMinor: documents.totalMinor,
+  paidMinor: documents.paidMinor,
+  clientName: sql<string>`(select name from clients where id = documents.client_id)`,
+  jobName: sql<string>`(select name from jobs where id = documents.job_id)`,
+};
+
+const oneAfterAnother = (selects: SQL[]): SQL => sql.join(selects, sql` union all `);
 
 export class OverviewRepo {
   constructor(private readonly db: Database) {}
+
+  async hasJobs(): Promise<boolean> {
+    return (await this.db.values(sql`select 1 from ${jobs} limit 1`)).length > 0;
+  }
+
+  async tallies(asOf: AsOf): Promise<Record<Tile, Tally>> {
+    const tally = (tile: Tile): SQL =>
+      sql`select ${tile}, count(*), ${total(worth(tile))} from ${documents} where ${passes(tile, asOf)}`;
+    const rows = await this.db.values<[Tile, number, Minor]>(oneAfterAnother(TILES.map(tally)));
+    const entries = rows.map(([tile, count, amountMinor]) => [tile, { count, amountMinor }]);
+    return Object.fromEntries(entries) as Record<Tile, Tally>;
+  }
+
+  /** Newest first. */
+  list(
+    { search, type, filter }: DocumentSearch,
+    asOf: AsOf,
+    { limit, offset }: Page,
+  ): Promise<DocumentSummary[]> {
+    return this.db
+      .select(SUMMARY)
+      .from(documents)
+      .where(
+        and(
+          type === null ? undefined : eq(documents.type, type),
+          filter === null ? undefined : passes(filter, asOf),
+          matches(search),
+        ),
+      )
+      .orderBy(desc(documents.issueDate), desc(documents.createdAt))
+      .limit(limit)
+      .offset(offset);
+  }
+
+  longestOverdue(asOf: AsOf, limit: number): Promise<DocumentSummary[]> {
+    return this.db
+      .select(SUMMARY)
+      .from(documents)
+      .where(passes('overdue', asOf))
+      .orderBy(documents.dueDate)
+      .limit(limit);
+  }
+
+  /** Every month asked for, in order, with 0 for one in which nothing came in. */
+  async received(months: Month[]): Promise<MonthReceived[]> {
+    const sumFor = (month: Month): SQL => {
+      const inMonth = within(payments.date, { from: `${month}-01`, to: `${month}-31` });
+      return sql`select ${month}, ${total(payments.amountMinor)} from ${payments} where ${inMonth}`;
+    };
+    const rows = await this.db.values<[Month, Minor]>(oneAfterAnother(months.map(sumFor)));
+    return rows.map(([month, amountMinor]) => ({ month, amountMinor }));
+  }
 }

@@ -1,7 +1,86 @@
-import type { ReactElement } from 'react';
+import Files from 'lucide-react-native/icons/files';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { SectionHeading } from '@/components/Card';
+import { Chips, optionsFrom, type Option } from '@/components/Chips';
+import { PagedList } from '@/components/list/List';
+import { SearchBox } from '@/components/list/SearchBox';
 import { Screen } from '@/components/Screen';
+import { monthOf } from '@/domain/common/days';
+import type { Month } from '@/domain/common/types';
+import type { DocumentSummary, DocumentType } from '@/domain/documents/types';
+import { filterSuits, isTile, typeFor } from '@/domain/overview/rules';
+import type { ListFilter } from '@/domain/overview/types';
+import { useDocumentListInfiniteQuery } from '@/features/overview/queries';
+import { formatMonth } from '@/lib/common/format';
+import { FILTER_LABELS } from '@/lib/overview/labels';
+import type { RouteProps } from '@/navigation/types';
+import { useDocumentActions } from '@/screens/documents/useDocumentActions';
 
-export function DocumentsScreen(): ReactElement {
-  return <Screen title="Documents">{null}</Screen>;
+import { FilterTotal } from './FilterTotal';
+import { SummaryRow } from './SummaryRow';
+
+const TYPES: Option<DocumentType | null>[] = [
+  { value: null, label: 'All' },
+  { value: 'quote', label: 'Quotes' },
+  { value: 'invoice', label: 'Invoices' },
+];
+
+const MONTHS = {
+  keyOf: ({ issueDate }: DocumentSummary): Month => monthOf(issueDate),
+  render: (month: Month): ReactElement => <SectionHeading title={formatMonth(month)} />,
+};
+
+const NO_DOCUMENTS = {
+  icon: Files,
+  title: 'No quotes or invoices yet',
+  message: 'Start one from a job, or with New quote on Home.',
+};
+
+export function DocumentsScreen({ route }: RouteProps<'Documents'>): ReactElement {
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState<ListFilter | null>(route.params?.filter ?? null);
+  const [type, setType] = useState(filter && typeFor(filter));
+  const documents = useDocumentListInfiniteQuery({ search, type, filter });
+  const actionsFor = useDocumentActions();
+  const filters = optionsFrom(FILTER_LABELS).filter(({ value }) => filterSuits(value, type));
+
+  function changeType(next: DocumentType | null): void {
+    setType(next);
+    if (filter !== null && !filterSuits(filter, next)) setFilter(null);
+  }
+
+  return (
+    <Screen
+      title="Documents"
+      scrolls={false}
+      pinned={
+        <>
+          <SearchBox label="Search number, client or job" onSearch={setSearch} />
+          <View>
+            <Chips label="Type" options={TYPES} value={type} onChange={changeType} scrolls />
+            <Chips
+              label="Status"
+              options={[{ value: null, label: 'Any' }, ...filters]}
+              value={filter}
+              onChange={setFilter}
+              scrolls
+            />
+          </View>
+        </>
+      }
+    >
+      <PagedList
+        // Another filter is another list, which starts at its top.
+        key={`${type} ${filter}`}
+        query={documents}
+        header={search === '' && isTile(filter) && <FilterTotal tile={filter} />}
+        groups={MONTHS}
+        render={(summary) => <SummaryRow summary={summary} actions={actionsFor(summary)} />}
+        empty={NO_DOCUMENTS}
+        filtered={search !== '' || type !== null || filter !== null}
+      />
+    </Screen>
+  );
 }

@@ -1,7 +1,8 @@
 import { taxLabel } from '@/domain/common/currency';
-import { sumOf } from '@/domain/common/money';
 import type { Minor } from '@/domain/common/types';
-import type { Document, LineItem, PrintableDocument } from '@/domain/documents/types';
+import { balanceOf } from '@/domain/documents/status';
+import { labourOf, subtotalOf } from '@/domain/documents/totals';
+import type { Document, PrintableDocument } from '@/domain/documents/types';
 import { formatDay } from '@/lib/common/format';
 import { html, type Html } from '@/lib/common/html';
 
@@ -13,11 +14,9 @@ interface Sum {
   look?: 'aside' | 'total';
 }
 
-const amountOf = (lines: LineItem[]): Minor => sumOf(lines, (line) => line.amountMinor);
-
 function taxSums({ document, parties, lines }: PrintableDocument, money: Money): Sum[] {
   if (!document.vatRegistered) return [];
-  const taxed = amountOf(lines.filter((line) => line.taxable));
+  const taxed = subtotalOf(lines.filter((line) => line.taxable));
   const part = taxed === document.subtotalMinor ? '' : ` on ${money(taxed)}`;
   const label = `${taxLabel(parties.currency)} at ${document.taxRate}%${part}`;
   return document.reverseCharge
@@ -27,7 +26,7 @@ function taxSums({ document, parties, lines }: PrintableDocument, money: Money):
 
 function cisSums({ document, lines }: PrintableDocument, money: Money): Sum[] {
   if (document.cisRate === null) return [];
-  const labour = amountOf(lines.filter((line) => line.kind === 'labour'));
+  const labour = labourOf(lines);
   return [
     { label: `CIS deduction, ${document.cisRate}% of ${money(labour)} labour`, amount: -document.cisMinor },
   ];
@@ -41,9 +40,10 @@ function paymentSums({ document, payments }: PrintableDocument): Sum[] {
   ];
 }
 
-function resultOf({ type, status, totalMinor, paidMinor }: Document): Sum {
+function resultOf(document: Document): Sum {
+  const { type, status, totalMinor, paidMinor } = document;
   if (type === 'quote' || status === 'void') return { label: 'Total', amount: totalMinor };
-  return { label: paidMinor === 0 ? 'Total due' : 'Balance due', amount: totalMinor - paidMinor };
+  return { label: paidMinor === 0 ? 'Total due' : 'Balance due', amount: balanceOf(document) };
 }
 
 /** From the subtotal down to the one figure that matters. */

@@ -1,0 +1,10 @@
+import { api, paging, reading } from '@/store/api';
+
+import { listDocuments, loadHome } from './loaders';
+
+export const { useHomeQuery, useDocumentListInfiniteQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    home: build.query(reading(loadHome)),
+    documentList: build.infiniteQuery(paging(listDocuments)),
+  }),
+});

@@ -1,0 +1,15 @@
+import Big from 'big.js';
+
+import { toMajor } from '@/domain/common/money';
+import type { Currency, Minor } from '@/domain/common/types';
+
+const SUFFIXES = ['', 'k', 'm', 'bn', 'tn'];
+
+/** Short enough to stand over a chart's bar: `42.50`, `950`, `12.4k` or `1.25m`. */
+export function shortAmount(amount: Minor, currency: Currency): string {
+  const exact = toMajor(amount, currency);
+  const rounded = new Big(exact).prec(3, Big.roundHalfUp);
+  if (rounded.lt(100)) return amount === 0 ? '0' : exact;
+  const thousands = Math.min(Math.floor(rounded.e / 3), SUFFIXES.length - 1);
+  return `${rounded.div(1000 ** thousands).toFixed()}${SUFFIXES[thousands]}`;
+}

@@ -1,0 +1,66 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { useTask } from '@/components/feedback/useTask';
+import { SearchSheet } from '@/components/form/SearchSheet';
+import { Pair } from '@/components/Pair';
+import type { Id } from '@/domain/common/types';
+import type { JobWithClient } from '@/domain/jobs/types';
+import { useAction } from '@/features/common/hooks';
+import { useLinked } from '@/features/common/useLinked';
+import { createDraft } from '@/features/documents/drafts';
+import { useJobQuery } from '@/features/jobs/queries';
+import type { Navigation } from '@/navigation/types';
+import { JOB_CHOICES } from '@/screens/jobs/jobChoices';
+
+export function QuickActions({ hasJobs }: { hasJobs: boolean }): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const create = useAction(createDraft);
+  const { run } = useTask();
+  const [choosing, setChoosing] = useState(false);
+  const [addedJobId, setAddedJobId] = useState<Id | null>(null);
+  const { expectNew } = useLinked<JobWithClient>(useJobQuery, null, (job) => setAddedJobId(job.id));
+
+  function quoteFor(jobId: Id): void {
+    run(async () => navigation.navigate('Document', { documentId: await create(jobId, 'quote') }));
+  }
+
+  // A new job is saved while its form is still on top, and the form's going back would close the quote.
+  const readyJobId = useIsFocused() ? addedJobId : null;
+  const quotedJobId = useRef<Id | null>(null);
+  const quoteForAdded = useEffectEvent((jobId: Id) => {
+    if (quotedJobId.current === jobId) return;
+    quotedJobId.current = jobId;
+    quoteFor(jobId);
+  });
+  useEffect(() => {
+    if (readyJobId !== null) quoteForAdded(readyJobId);
+  }, [readyJobId]);
+
+  const addJob = (name: string): void => navigation.navigate('JobForm', { newId: expectNew(), name });
+
+  return (
+    <>
+      <Pair>
+        <Button icon={Plus} label="New quote" onPress={() => (hasJobs ? setChoosing(true) : addJob(''))} />
+        <Button
+          look="tinted"
+          icon={ScanLine}
+          label="Scan receipt"
+          onPress={() => navigation.navigate('ReceiptCapture')}
+        />
+      </Pair>
+      <SearchSheet
+        {...JOB_CHOICES}
+        title="Which job is it for?"
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+        onChoose={(job) => quoteFor(job.id)}
+        onAdd={addJob}
+      />
+    </>
+  );
+}
