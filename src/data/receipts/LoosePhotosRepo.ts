@@ -1,4 +1,4 @@
-import { eq, inArray, lte, max, sql } from 'drizzle-orm';
+import { eq, lte, max, sql } from 'drizzle-orm';
 
 import { firstOf, type Database } from '@/data/common/sql';
 import type { StoredPath } from '@/domain/common/types';
@@ -33,6 +33,8 @@ export class LoosePhotosRepo {
   }
 
   async forget(paths: StoredPath[]): Promise<void> {
-    await this.db.delete(loosePhotos).where(inArray(loosePhotos.path, paths));
+    await this.db
+      .delete(loosePhotos)
+      .where(sql`path in (select value from json_each(${JSON.stringify(paths)}))`);
   }
 }

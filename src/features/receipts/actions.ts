@@ -1,5 +1,5 @@
 import { found, Refusal, refuseIf } from '@/domain/common/refusal';
-import type { Id } from '@/domain/common/types';
+import type { Id, StoredPath } from '@/domain/common/types';
 import { whyTaxIsWrong } from '@/domain/receipts/rules';
 import type { DeletedReceipt, Receipt, ReceiptDetails } from '@/domain/receipts/types';
 import { wordsOf } from '@/domain/receipts/words';
@@ -11,6 +11,21 @@ import { discardPhoto, reservePhoto } from './storedPhotos';
 export interface NewPhoto {
   uri: string;
   text: string | null;
+  /** Its text, when the builder saved before it had been read. */
+  lateText?: Promise<string | null>;
+}
+
+async function keepLateText(
+  { records }: Services,
+  id: Id,
+  path: StoredPath,
+  text: string | null,
+): Promise<void> {
+  if (text === null) return;
+  await records.write(async ({ receipts }) => {
+    const saved = await receipts.find(id);
+    if (saved?.imageUri === path) await receipts.change(saved, { ocrText: text });
+  });
 }
 
 /** Stores the receipt and its photo, or neither. With no `photo`, a saved receipt keeps the one it has. */
@@ -47,6 +62,7 @@ export async function saveReceipt(
     throw error;
   }
 
+  added?.lateText?.then((text) => keepLateText(services, id, added.path, text)).catch(console.error);
   if (saved === null) void settings.set('lastReceiptJob', details.jobId);
   else if (added) await discardPhoto(services, saved.imageUri);
 }

@@ -1,13 +1,17 @@
+import type { ReceiptFormOpening } from '@/features/receipts/forms';
 import type { ScreensFor } from '@/navigation/types';
 import { ReceiptCaptureScreen } from '@/screens/receipts/ReceiptCaptureScreen';
 import { ReceiptFormScreen } from '@/screens/receipts/ReceiptFormScreen';
+import { ReceiptPhotoScreen } from '@/screens/receipts/ReceiptPhotoScreen';
 
 export type ReceiptRoutes = {
   ReceiptCapture: { jobId?: string } | undefined;
-  ReceiptForm: { receiptId?: string; jobId?: string } | undefined;
+  ReceiptForm: ReceiptFormOpening | undefined;
+  ReceiptPhoto: { uri: string };
 };
 
 export const receiptScreens: ScreensFor<ReceiptRoutes> = {
   ReceiptCapture: ReceiptCaptureScreen,
   ReceiptForm: ReceiptFormScreen,
+  ReceiptPhoto: ReceiptPhotoScreen,
 };

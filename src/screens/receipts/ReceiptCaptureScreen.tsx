@@ -1,7 +1,63 @@
-import type { ReactElement } from 'react';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useState, type ReactElement } from 'react';
 
+import { Button } from '@/components/Button';
+import { Column } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useAction } from '@/features/common/hooks';
+import { getPhotos, type PhotoSource } from '@/features/receipts/capture';
+import { useCameraDeniedQuery } from '@/features/receipts/queries';
+import type { RouteProps } from '@/navigation/types';
 
-export function ReceiptCaptureScreen(): ReactElement {
-  return <Screen title="ReceiptCapture">{null}</Screen>;
+import { CameraOff } from './CameraOff';
+import { Viewfinder } from './Viewfinder';
+
+export function ReceiptCaptureScreen({ route, navigation }: RouteProps<'ReceiptCapture'>): ReactElement {
+  const jobId = route.params?.jobId;
+  const get = useAction(getPhotos);
+  const { data: turnedOff = false, refetch } = useCameraDeniedQuery();
+  // Android asks again after a first refusal, so Take photo stays until the camera is turned off for good.
+  const [refused, setRefused] = useState(false);
+
+  async function capture(source: PhotoSource): Promise<void> {
+    const { denied, uris } = await get(source, 'several', { jobId });
+    if (uris.length > 0) return navigation.replace('ReceiptForm', { jobId, photos: uris });
+    if (source === 'camera') setRefused(denied);
+    await refetch();
+  }
+
+  const footer = (
+    <>
+      <Button
+        look="plain"
+        icon={Keyboard}
+        label="Type it in"
+        onPress={() => navigation.replace('ReceiptForm', { jobId })}
+      />
+      <Button
+        look={turnedOff ? 'filled' : 'tinted'}
+        icon={Images}
+        label="Choose from library"
+        onPress={() => capture('library')}
+      />
+      {!turnedOff && <Button icon={Camera} label="Take photo" onPress={() => capture('camera')} />}
+    </>
+  );
+  return (
+    <Screen title="Add a receipt" footer={footer}>
+      {(turnedOff || refused) && <CameraOff />}
+      <Viewfinder />
+      <Column gap="xs">
+        <Text variant="heading" centred>
+          Lay it flat and fill the frame
+        </Text>
+        <Text tone="quiet" centred>
+          It is read on this phone, with no signal needed. From the library, you can choose several at once.
+        </Text>
+      </Column>
+    </Screen>
+  );
 }

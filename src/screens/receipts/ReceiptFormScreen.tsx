@@ -1,7 +1,65 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 
-import { Screen } from '@/components/Screen';
+import { Loaded } from '@/components/states/Loaded';
+import type { Id } from '@/domain/common/types';
+import type { ReceiptFormOpening } from '@/features/receipts/forms';
+import { useReceiptQuery, useSuggestedJobQuery } from '@/features/receipts/queries';
+import type { RouteProps } from '@/navigation/types';
 
-export function ReceiptFormScreen(): ReactElement {
-  return <Screen title="ReceiptForm">{null}</Screen>;
+import { ReceiptEditor } from './ReceiptEditor';
+
+export function ReceiptFormScreen({ route: { params = {} } }: RouteProps<'ReceiptForm'>): ReactElement {
+  return params.receiptId === undefined ? (
+    <NewReceipts {...params} />
+  ) : (
+    <SavedReceipt {...params} receiptId={params.receiptId} />
+  );
+}
+
+function SavedReceipt({
+  receiptId,
+  photos = [],
+  entered,
+}: ReceiptFormOpening & { receiptId: Id }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Loaded query={useReceiptQuery(receiptId)} screenTitle="Receipt">
+      {(saved) => (
+        <ReceiptEditor
+          saved={saved}
+          jobId={saved.jobId}
+          photos={photos}
+          entered={entered}
+          onDone={() => navigation.goBack()}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+/** One form for each photo in turn, or one with no photo. */
+function NewReceipts({ jobId: openedFrom, photos = [], entered }: ReceiptFormOpening): ReactElement {
+  const navigation = useNavigation();
+  const [turn, setTurn] = useState<{ at: number; jobId?: Id | null }>({ at: 0 });
+
+  function next(jobId: Id | null): void {
+    if (turn.at + 1 < photos.length) setTurn({ at: turn.at + 1, jobId: openedFrom ?? jobId });
+    else navigation.goBack();
+  }
+
+  return (
+    <Loaded query={useSuggestedJobQuery(openedFrom ?? null)} screenTitle="">
+      {(suggested) => (
+        <ReceiptEditor
+          key={turn.at}
+          jobId={turn.jobId === undefined ? suggested : turn.jobId}
+          photos={photos.slice(turn.at)}
+          entered={turn.at === 0 ? entered : undefined}
+          place={photos.length > 1 ? `${turn.at + 1} of ${photos.length}` : undefined}
+          onDone={next}
+        />
+      )}
+    </Loaded>
+  );
 }

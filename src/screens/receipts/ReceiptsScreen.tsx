@@ -1,7 +1,72 @@
-import type { ReactElement } from 'react';
+import Camera from 'lucide-react-native/icons/camera';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
 
+import { Button } from '@/components/Button';
+import { SectionHeading } from '@/components/Card';
+import { PagedList } from '@/components/list/List';
+import { Row } from '@/components/list/Row';
+import { SearchBox } from '@/components/list/SearchBox';
+import { Pair } from '@/components/Pair';
 import { Screen } from '@/components/Screen';
+import { monthOf } from '@/domain/common/days';
+import type { Month } from '@/domain/common/types';
+import type { ListedReceipt, ReceiptFilter } from '@/domain/receipts/types';
+import { useMoney } from '@/features/business/queries';
+import { useReceiptsInfiniteQuery } from '@/features/receipts/queries';
+import { formatMonth } from '@/lib/common/format';
+import type { TabProps } from '@/navigation/types';
 
-export function ReceiptsScreen(): ReactElement {
-  return <Screen title="Receipts">{null}</Screen>;
+import { ReceiptFilters } from './ReceiptFilters';
+import { NO_RECEIPTS, receiptRow } from './receiptRow';
+import { useReceiptActions } from './useReceiptActions';
+
+const monthOfRow = ({ date }: ListedReceipt): Month => monthOf(date);
+
+export function ReceiptsScreen({ navigation }: TabProps<'Receipts'>): ReactElement {
+  const [filter, setFilter] = useState<ReceiptFilter>({ search: '' });
+  const receipts = useReceiptsInfiniteQuery(filter);
+  const money = useMoney();
+  const actionsFor = useReceiptActions();
+  const change = (changes: Partial<ReceiptFilter>): void => setFilter((now) => ({ ...now, ...changes }));
+
+  const filtered = filter.search !== '' || filter.category !== undefined || filter.jobId !== undefined;
+  const totals = new Map(receipts.data?.pages.flat().map((row) => [monthOfRow(row), row.monthTotalMinor]));
+  const nothingYet = !filtered && totals.size === 0 && receipts.currentData !== undefined;
+  const heading = (month: Month): ReactElement => (
+    <SectionHeading title={formatMonth(month)} amount={money(totals.get(month) ?? 0)} />
+  );
+  const forJob = { jobId: filter.jobId ?? undefined };
+
+  return (
+    <Screen
+      title="Receipts"
+      scrolls={false}
+      pinned={<SearchBox label="Search receipts" onSearch={(search) => change({ search })} />}
+      footer={
+        <Pair>
+          <Button
+            look="tinted"
+            icon={Plus}
+            label="Add expense"
+            onPress={() => navigation.navigate('ReceiptForm', forJob)}
+          />
+          <Button
+            icon={Camera}
+            label="Scan receipt"
+            onPress={() => navigation.navigate('ReceiptCapture', forJob)}
+          />
+        </Pair>
+      }
+    >
+      <PagedList
+        query={receipts}
+        header={!nothingYet && <ReceiptFilters filter={filter} onChange={change} />}
+        groups={{ keyOf: monthOfRow, render: heading }}
+        render={(receipt) => <Row {...receiptRow(receipt, money)} {...actionsFor(receipt.id)} />}
+        empty={NO_RECEIPTS}
+        filtered={filtered}
+      />
+    </Screen>
+  );
 }

@@ -8,14 +8,17 @@ import { useFileUri } from '@/features/common/files';
 import { radius } from '@/theme/metrics';
 import { themedStyles } from '@/theme/usePalette';
 
-const SIDE = 40;
+interface Props {
+  /** Undefined while it is looked up, and null when the file is missing. */
+  uri: string | null | undefined;
+  side?: number;
+}
 
-export function Thumbnail({ path }: { path: StoredPath }): ReactElement {
+export function Thumbnail({ uri, side = 40 }: Props): ReactElement {
   const styles = useStyles();
-  const uri = useFileUri(path);
   // The address and not a flag, because a list reuses this view for other receipts.
   const [brokenUri, setBrokenUri] = useState<string | null>(null);
-  if (uri === null || uri === brokenUri) return <TintedIcon icon={ImageOff} tone="quiet" size={SIDE} />;
+  if (uri === null || uri === brokenUri) return <TintedIcon icon={ImageOff} tone="quiet" size={side} />;
   return (
     <Image
       aria-hidden
@@ -24,15 +27,17 @@ export function Thumbnail({ path }: { path: StoredPath }): ReactElement {
       resizeMethod="resize"
       fadeDuration={0}
       onError={() => setBrokenUri(uri ?? null)}
-      style={styles.photo}
+      style={[styles.photo, { width: side, height: side }]}
     />
   );
 }
 
+export function StoredThumbnail({ path }: { path: StoredPath }): ReactElement {
+  return <Thumbnail uri={useFileUri(path)} />;
+}
+
 const useStyles = themedStyles((palette) => ({
   photo: {
-    width: SIDE,
-    height: SIDE,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: palette.hairline,

@@ -12,7 +12,7 @@ import { dotted, formatDay } from '@/lib/common/format';
 import { CATEGORY_LABELS } from '@/lib/common/labels';
 import { receiptTitle } from '@/lib/receipts/names';
 
-import { Thumbnail } from './Thumbnail';
+import { StoredThumbnail } from './Thumbnail';
 
 export const NO_RECEIPTS = {
   icon: ReceiptText,
@@ -33,7 +33,7 @@ export function receiptRow(receipt: ReceiptSummary, money: (amount: Minor) => st
     title: receiptTitle(receipt),
     detail: dotted(formatDay(date), supplier !== '' && CATEGORY_LABELS[category], jobName),
     icon: ICONS[category],
-    leading: imageUri === null ? undefined : <Thumbnail path={imageUri} />,
+    leading: imageUri === null ? undefined : <StoredThumbnail path={imageUri} />,
     amount: money(spentOn(receipt)),
     pill: isRefund ? { label: 'Refund', tone: 'primary' } : undefined,
   };

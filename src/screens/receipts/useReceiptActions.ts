@@ -10,7 +10,6 @@ import { deleteReceipt, undoDelete } from '@/features/receipts/actions';
 import { discardPhoto } from '@/features/receipts/storedPhotos';
 import { receiptNoun } from '@/lib/receipts/names';
 import type { Navigation } from '@/navigation/types';
-import { motion } from '@/theme/motion';
 
 /** Deletes at once and offers Undo. The photo's file goes when the offer does. */
 export function useDeleteReceipt(): (id: Id) => Promise<void> {
@@ -22,10 +21,10 @@ export function useDeleteReceipt(): (id: Id) => Promise<void> {
   return async (id) => {
     const deleted = await remove(id);
     const { imageUri } = deleted.receipt;
-    const timer = setTimeout(() => void discard(imageUri), 2 * motion.toastToActOn);
     toast({
       message: `${receiptNoun(imageUri !== null)} deleted`,
-      action: { label: 'Undo', onPress: () => undo(deleted).then(() => clearTimeout(timer)) },
+      action: { label: 'Undo', onPress: () => undo(deleted) },
+      onGone: () => void discard(imageUri),
     });
   };
 }

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import { toMajor } from '@/domain/common/money';
+import { readAmount } from '@/domain/common/typed';
+import type { Currency, Day, Id, Minor } from '@/domain/common/types';
+import { CATEGORIES, type ReceiptDetails, type ReceiptReading } from '@/domain/receipts/types';
+import { amount, day, optionalAmount, optionalText, type AsTyped } from '@/features/common/fields';
+
+export type ReceiptForm = AsTyped<ReceiptDetails, 'totalMinor' | 'taxMinor'>;
+
+/** What the form is opened with. */
+export interface ReceiptFormOpening {
+  receiptId?: Id;
+  jobId?: Id;
+  /** Temporary addresses of photos, to go through in turn. */
+  photos?: string[];
+  /** What had been entered when Android killed the app behind the camera. */
+  entered?: Partial<ReceiptForm>;
+}
+
+export function receiptSchema(currency: Currency): z.ZodType<ReceiptDetails, ReceiptForm> {
+  return z.object({
+    supplier: optionalText(),
+    totalMinor: amount(currency),
+    taxMinor: optionalAmount(currency),
+    date: day(),
+    category: z.enum(CATEGORIES),
+    jobId: z.string().nullable(),
+    isRefund: z.boolean(),
+  });
+}
+
+export function blankForm(date: Day, jobId: Id | null): ReceiptForm {
+  return { supplier: '', totalMinor: '', taxMinor: '', date, category: 'materials', jobId, isRefund: false };
+}
+
+export function formOf(saved: ReceiptDetails, currency: Currency): ReceiptForm {
+  const { supplier, totalMinor, taxMinor, date, category, jobId, isRefund } = saved;
+  return {
+    supplier,
+    totalMinor: toMajor(totalMinor, currency),
+    taxMinor: taxMinor === 0 ? '' : toMajor(taxMinor, currency),
+    date,
+    category,
+    jobId,
+    isRefund,
+  };
+}
+
+/** What a photo puts in the fields that the builder has left alone. What it lacks goes back to how it started. */
+export function readInto(
+  reading: ReceiptReading | null,
+  { startingDate, enteredTotal, currency }: { startingDate: Day; enteredTotal?: string; currency: Currency },
+): Omit<ReceiptForm, 'category' | 'jobId'> {
+  const asTyped = (minor?: Minor | null): string =>
+    typeof minor === 'number' ? toMajor(minor, currency) : '';
+  const entered = enteredTotal === undefined ? null : readAmount(enteredTotal, currency);
+  // The tax that was read belongs to the total that was read.
+  const totalDiffers = entered !== null && !(entered.ok && entered.value === reading?.totalMinor);
+  return {
+    supplier: reading?.supplier ?? '',
+    totalMinor: asTyped(reading?.totalMinor),
+    taxMinor: totalDiffers ? '' : asTyped(reading?.taxMinor),
+    date: reading?.date ?? startingDate,
+    isRefund: reading?.isRefund ?? false,
+  };
+}
