@@ -1,11 +1,13 @@
 import type { Database } from '@/data/common/sql';
 
-import { ExportsRepo } from './ExportsRepo';
+import { ExportExtentsRepo } from './ExportExtentsRepo';
+import { ExportRowsRepo } from './ExportRowsRepo';
 
 export interface ExportRepos {
-  exports: ExportsRepo;
+  exportExtents: ExportExtentsRepo;
+  exportRows: ExportRowsRepo;
 }
 
 export function exportRepos(db: Database): ExportRepos {
-  return { exports: new ExportsRepo(db) };
+  return { exportExtents: new ExportExtentsRepo(db), exportRows: new ExportRowsRepo(db) };
 }

@@ -1,0 +1,51 @@
+import { sumOf } from '@/domain/common/money';
+import type { Currency } from '@/domain/common/types';
+import { groupsOf } from '@/domain/exports/groups';
+import type { IncomeRow } from '@/domain/exports/types';
+import { formatMoney } from '@/lib/common/format';
+import type { Html } from '@/lib/common/html';
+import { incomeAmounts } from '@/lib/exports/amounts';
+
+import type { Report } from './report';
+import { notes } from './sheet';
+import { moneyFigures, totalsTable } from './tables';
+
+export function incomeNotes(rows: readonly IncomeRow[], currency: Currency): Html {
+  const reverseCharge = sumOf(rows, (row) => row.reverseChargeMinor);
+  return notes(
+    'Income is counted on the day it was paid. A part payment carries its share of the invoice.',
+    reverseCharge > 0 &&
+      `The reverse charge VAT of ${formatMoney(reverseCharge, currency)} is paid to HMRC by the customer. It is not in Gross.`,
+  );
+}
+
+/** One line for each client who deducted CIS, under the name on their latest payment's invoice. */
+function cisByContractor(rows: readonly IncomeRow[], currency: Currency): Html | null {
+  const deducted = rows.filter((row) => row.invoice.cisMinor > 0);
+  if (deducted.length === 0) return null;
+  const groups = [...groupsOf(deducted, (row) => row.clientId).values()]
+    .map((its): [string, IncomeRow[]] => [its[its.length - 1]?.clientName ?? '', its])
+    .sort(([a], [b]) => a.localeCompare(b));
+  const figures = moneyFigures(incomeAmounts(currency), rows, currency);
+  return totalsTable({
+    title: 'CIS by contractor',
+    heading: 'Contractor',
+    counting: 'Payments',
+    groups,
+    figures,
+  });
+}
+
+export function incomeReport(rows: readonly IncomeRow[], currency: Currency): Report<IncomeRow> {
+  return {
+    title: 'Income',
+    counting: 'Payments',
+    rows,
+    details: [
+      { heading: 'Invoice', widthMm: 19, cell: (row) => [row.number] },
+      { heading: 'Client and job', cell: (row) => [row.clientName, row.jobName] },
+    ],
+    figures: moneyFigures(incomeAmounts(currency), rows, currency),
+    breakdown: [incomeNotes(rows, currency), cisByContractor(rows, currency)],
+  };
+}

@@ -1,0 +1,43 @@
+import { useFeedback } from '@/components/feedback/context';
+import type { Period } from '@/domain/common/periods';
+import type { ExportChoice } from '@/domain/exports/choice';
+import { useAction } from '@/features/common/hooks';
+import { shareFile } from '@/features/common/sharedFiles';
+import { makeAccountantZip } from '@/features/exports/accountantZip';
+import { makeExport } from '@/features/exports/actions';
+import { counted } from '@/lib/common/format';
+import { FORMAT_LABELS } from '@/lib/exports/words';
+
+interface Exporting {
+  sendExport: (choice: ExportChoice) => Promise<void>;
+  sendEverything: (period: Period) => Promise<void>;
+}
+
+/** Each makes its file behind a progress dialog, and opens the share sheet once that has closed. */
+export function useExporting(): Exporting {
+  const { withProgress, ask } = useFeedback();
+  const makeFile = useAction(makeExport);
+  const makeZip = useAction(makeAccountantZip);
+  const share = useAction(shareFile);
+
+  return {
+    async sendExport(choice) {
+      const title = `Making the ${FORMAT_LABELS[choice.format]}`;
+      const path = await withProgress(title, (progress) => makeFile(choice, progress));
+      if (path !== null) await share(path);
+    },
+
+    async sendEverything(period) {
+      const zip = await withProgress('Making the zip', (progress) => makeZip(period, progress));
+      if (zip === null) return;
+      const wanted =
+        zip.missingPhotos === 0 ||
+        (await ask({
+          title: `${counted(zip.missingPhotos, 'photo')} could not be found`,
+          message: 'Every receipt is still listed, and those with no photo are marked Missing.',
+          yes: 'Send anyway',
+        }));
+      if (wanted) await share(zip.path);
+    },
+  };
+}
