@@ -97,14 +97,7 @@ async function loadMeasure(services: Services): Promise<MeasureStatus> {
   return { measure: current, hasSignal: isLive };
 }
 
-export const {
-  useMileageYearQuery,
-  useTripsInfiniteQuery,
-  useTripStartQuery,
-  useClaimBasisQuery,
-  useMeasureQuery,
-  useLocationRefusedQuery,
-} = api.injectEndpoints({
+export const mileageApi = api.injectEndpoints({
   endpoints: (build) => ({
     mileageYear: build.query(reading(loadMileageYear)),
     trips: build.infiniteQuery(paging(listTrips)),
@@ -114,3 +107,12 @@ export const {
     locationRefused: build.query(reading(({ locator }) => locator.isRefused())),
   }),
 });
+
+export const {
+  useMileageYearQuery,
+  useTripsInfiniteQuery,
+  useTripStartQuery,
+  useClaimBasisQuery,
+  useMeasureQuery,
+  useLocationRefusedQuery,
+} = mileageApi;

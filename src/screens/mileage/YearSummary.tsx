@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Column, Fill, Inline } from '@/components/Layout';
+import { Column, Inline } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { HeroAmount, Text } from '@/components/Text';
 import { followsUkRules } from '@/domain/common/currency';
@@ -28,7 +29,6 @@ export function YearSummary({ year }: { year: MileageYear }): ReactElement {
   const label = `To claim for ${formatPeriod(year.period)}`;
   const claim = formatMoney(year.claimMinor, currency);
   const distance = dotted(formatLength(year.length, unit), counted(year.trips, 'trip'));
-  const addTrip = <Button icon={Plus} label="Add trip" onPress={() => navigation.navigate('TripForm')} />;
 
   function confirm(gps: GpsOutcome | null): void {
     if (gps !== null) navigation.navigate('TripForm', { gps });
@@ -48,16 +48,16 @@ export function YearSummary({ year }: { year: MileageYear }): ReactElement {
           {distance}
         </Text>
       </Column>
-      {canMeasure ? (
-        <Inline>
-          {addTrip}
-          <Fill>
+      <Inline style={styles.actions}>
+        <View style={styles.action}>
+          <Button icon={Plus} label="Add trip" onPress={() => navigation.navigate('TripForm')} />
+        </View>
+        {canMeasure && (
+          <View style={styles.action}>
             <MeasureButton onAnswer={confirm} />
-          </Fill>
-        </Inline>
-      ) : (
-        addTrip
-      )}
+          </View>
+        )}
+      </Inline>
       <RateWarning year={year} />
       {VEHICLES.map((vehicle) => (
         <BandCard key={vehicle} year={year} vehicle={vehicle} />
@@ -86,3 +86,6 @@ function RateWarning({
     </Notice>
   );
 }
+
+// The two differ in width, and stack when they don't fit.
+const styles = StyleSheet.create({ actions: { flexWrap: 'wrap' }, action: { flexGrow: 1, flexShrink: 1 } });
