@@ -1,11 +1,25 @@
 import type { Database } from '@/data/common/sql';
 
-import { CostsRepo } from './CostsRepo';
+import { BillingRepo } from './BillingRepo';
+import { JobSumsRepo } from './JobSumsRepo';
+import { JobTripsRepo } from './JobTripsRepo';
+import { LabourRepo } from './LabourRepo';
+import { MaterialsRepo } from './MaterialsRepo';
 
 export interface CostingRepos {
-  costs: CostsRepo;
+  labour: LabourRepo;
+  materials: MaterialsRepo;
+  jobSums: JobSumsRepo;
+  jobTrips: JobTripsRepo;
+  billing: BillingRepo;
 }
 
 export function costingRepos(db: Database): CostingRepos {
-  return { costs: new CostsRepo(db) };
+  return {
+    labour: new LabourRepo(db),
+    materials: new MaterialsRepo(db),
+    jobSums: new JobSumsRepo(db),
+    jobTrips: new JobTripsRepo(db),
+    billing: new BillingRepo(db),
+  };
 }

@@ -44,4 +44,9 @@ export class JobsRepo {
   save(job: Job): Promise<void> {
     return upsert(this.db, jobs, { ...job, searchText: searchable(job.name, job.siteAddress) });
   }
+
+  /** Its labour, materials and documents go with it. Its receipts and trips stay, with no job. */
+  async remove(id: Id): Promise<void> {
+    await this.db.delete(jobs).where(eq(jobs.id, id));
+  }
 }

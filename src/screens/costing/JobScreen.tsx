@@ -1,19 +1,66 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { Button, IconButton } from '@/components/Button';
+import { useFeedback } from '@/components/feedback/context';
+import { Column } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Loaded } from '@/components/states/Loaded';
-import { Text } from '@/components/Text';
-import { useJobQuery } from '@/features/jobs/queries';
+import { SECTIONS } from '@/domain/costing/types';
+import { useJobOverviewQuery } from '@/features/costing/queries';
 import type { RouteProps } from '@/navigation/types';
+import { useJobActions } from '@/screens/jobs/useJobActions';
 
-export function JobScreen({ route }: RouteProps<'Job'>): ReactElement {
+import { JobHeader } from './JobHeader';
+import { JobSection } from './rows/JobSection';
+import { useAdders } from './rows/useAdders';
+import { JobSummary } from './summary/JobSummary';
+
+export function JobScreen({ route, navigation }: RouteProps<'Job'>): ReactElement {
+  const { jobId } = route.params;
+  const { showMenu } = useFeedback();
+  // The screens under this one may be the job's own documents, which go with it.
+  const { menuFor, bringBack } = useJobActions(navigation.popToTop);
+  const adders = useAdders(jobId);
+  const addSomething = (): void =>
+    showMenu(
+      'Add to this job',
+      SECTIONS.flatMap((name) => adders[name]),
+    );
+
   return (
-    <Loaded query={useJobQuery(route.params.jobId)} screenTitle="Job">
-      {(job) => (
-        <Screen title={job.name}>
-          <Text>{job.clientName}</Text>
-        </Screen>
-      )}
+    <Loaded query={useJobOverviewQuery(jobId)} screenTitle="Job">
+      {(overview) => {
+        const { job } = overview;
+        return (
+          <Screen
+            title={job.name}
+            actions={
+              <IconButton
+                icon={EllipsisVertical}
+                label="Job options"
+                onPress={() => showMenu(job.name, menuFor(job))}
+              />
+            }
+            footer={<Button icon={Plus} label="Add to job" onPress={addSomething} />}
+          >
+            <Column>
+              <JobHeader job={job} />
+              {job.status === 'archived' && (
+                <Notice action={{ label: 'Bring back', onPress: () => bringBack(job) }}>
+                  This job is archived. Its figures still count in your records.
+                </Notice>
+              )}
+              <JobSummary figures={job.figures} />
+            </Column>
+            {SECTIONS.map((name) => (
+              <JobSection key={name} name={name} overview={overview} adders={adders[name]} />
+            ))}
+          </Screen>
+        );
+      }}
     </Loaded>
   );
 }

@@ -2,38 +2,69 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/Button';
+import { Chips, optionsFrom, type Option } from '@/components/Chips';
 import { PagedList } from '@/components/list/List';
 import { Row } from '@/components/list/Row';
 import { SearchBox } from '@/components/list/SearchBox';
 import { Screen } from '@/components/Screen';
-import { useJobsInfiniteQuery } from '@/features/jobs/queries';
+import { leadingMargin } from '@/domain/costing/figures';
+import type { JobStatus } from '@/domain/jobs/types';
+import { useMoney } from '@/features/business/queries';
+import type { CostedJob } from '@/features/costing/loaders';
+import { useCostedJobsInfiniteQuery } from '@/features/costing/queries';
+import { dotted } from '@/lib/common/format';
 import { JOB_STATUS_LABELS } from '@/lib/common/labels';
+import { marginInWords } from '@/lib/costing/words';
 import type { TabProps } from '@/navigation/types';
-import { JOB_CHOICES, NO_JOBS } from '@/screens/jobs/jobChoices';
+import { NO_JOBS } from '@/screens/jobs/jobChoices';
+import { jobStatusPill } from '@/screens/jobs/jobStatus';
+import { useJobActions } from '@/screens/jobs/useJobActions';
+
+const FILTERS: Option<JobStatus | null>[] = [
+  { value: null, label: 'Current' },
+  ...optionsFrom(JOB_STATUS_LABELS),
+];
 
 export function JobsScreen({ navigation }: TabProps<'Jobs'>): ReactElement {
   const [search, setSearch] = useState('');
-  const jobs = useJobsInfiniteQuery({ search, status: null });
+  const [status, setStatus] = useState<JobStatus | null>(null);
+  const jobs = useCostedJobsInfiniteQuery({ search, status });
+  const money = useMoney();
+  const { menuFor } = useJobActions();
   const create = (): void => navigation.navigate('JobForm');
+
+  function render(job: CostedJob): ReactElement {
+    const { amountMinor } = leadingMargin(job.figures);
+    return (
+      <Row
+        title={job.name}
+        detail={`${dotted(job.clientName)}\n${marginInWords(job.figures)}`}
+        amount={money(amountMinor)}
+        amountTone={amountMinor < 0 ? 'danger' : undefined}
+        pill={jobStatusPill(job.status)}
+        onPress={() => navigation.navigate('Job', { jobId: job.id })}
+        actions={menuFor(job)}
+      />
+    );
+  }
 
   return (
     <Screen
       title="Jobs"
       scrolls={false}
       actions={<IconButton icon={Plus} label="New job" onPress={create} />}
-      pinned={<SearchBox label="Search jobs" onSearch={setSearch} />}
+      pinned={
+        <>
+          <SearchBox label="Search jobs" onSearch={setSearch} />
+          <Chips scrolls label="Show" options={FILTERS} value={status} onChange={setStatus} />
+        </>
+      }
     >
       <PagedList
         query={jobs}
-        render={(job) => (
-          <Row
-            {...JOB_CHOICES.rowOf(job)}
-            pill={{ label: JOB_STATUS_LABELS[job.status] }}
-            onPress={() => navigation.navigate('Job', { jobId: job.id })}
-          />
-        )}
+        render={render}
         empty={{ ...NO_JOBS, action: { label: 'Create job', onPress: create } }}
-        filtered={search !== ''}
+        filtered={search !== '' || status !== null}
       />
     </Screen>
   );

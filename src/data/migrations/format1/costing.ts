@@ -11,6 +11,8 @@ CREATE TABLE labour_entries (
   created_at TEXT NOT NULL
 ) STRICT;
 CREATE INDEX labour_by_job ON labour_entries (job_id, date, created_at, cost_minor);
+CREATE INDEX labour_by_entry ON labour_entries (created_at);
+CREATE INDEX labour_by_job_entry ON labour_entries (job_id, created_at);
 
 CREATE TABLE material_entries (
   id TEXT PRIMARY KEY,
@@ -24,5 +26,5 @@ CREATE TABLE material_entries (
   created_at TEXT NOT NULL
 ) STRICT;
 CREATE INDEX materials_by_job ON material_entries (job_id, date, created_at, cost_minor, receipt_id);
-CREATE INDEX materials_by_receipt ON material_entries (receipt_id, date);
+CREATE INDEX materials_by_receipt ON material_entries (receipt_id, date, cost_minor);
 `;

@@ -1,0 +1,73 @@
+import { and, desc, eq, inArray, lt, max, sql } from 'drizzle-orm';
+
+import { firstOf, insertAll, upsert, type Database } from '@/data/common/sql';
+import type { Day, Id, Page } from '@/domain/common/types';
+import type { LabourEntry } from '@/domain/costing/types';
+
+import { eachOf } from './fragments';
+import { labourEntries as labour } from './tables';
+
+export class LabourRepo {
+  constructor(private readonly db: Database) {}
+
+  find(id: Id): Promise<LabourEntry | null> {
+    return firstOf(this.db.select().from(labour).where(eq(labour.id, id)));
+  }
+
+  /** Newest first. */
+  ofJob(jobId: Id, { limit, offset }: Page): Promise<LabourEntry[]> {
+    return this.db
+      .select()
+      .from(labour)
+      .where(eq(labour.jobId, jobId))
+      .orderBy(desc(labour.date), desc(labour.createdAt))
+      .limit(limit)
+      .offset(offset);
+  }
+
+  /** Oldest first. */
+  chargeable(jobId: Id): Promise<LabourEntry[]> {
+    return this.db
+      .select()
+      .from(labour)
+      .where(and(eq(labour.jobId, jobId), eq(labour.chargeable, true)))
+      .orderBy(labour.date, labour.createdAt);
+  }
+
+  /** The rows of that day, and of the last day worked before it. */
+  recent(jobId: Id, day: Day): Promise<LabourEntry[]> {
+    const dayBefore = this.db
+      .select({ date: max(labour.date) })
+      .from(labour)
+      .where(and(eq(labour.jobId, jobId), lt(labour.date, day)));
+    return this.db
+      .select()
+      .from(labour)
+      .where(and(eq(labour.jobId, jobId), sql`${labour.date} in (${day}, ${dayBefore})`))
+      .orderBy(labour.date, labour.createdAt);
+  }
+
+  /** On that job, or on any when it is null. */
+  lastEntered(jobId: Id | null): Promise<LabourEntry | null> {
+    return firstOf(
+      this.db
+        .select()
+        .from(labour)
+        .where(jobId === null ? undefined : eq(labour.jobId, jobId))
+        .orderBy(desc(labour.createdAt))
+        .limit(1),
+    );
+  }
+
+  save(entry: LabourEntry): Promise<void> {
+    return upsert(this.db, labour, entry);
+  }
+
+  addAll(entries: readonly LabourEntry[]): Promise<void> {
+    return insertAll(this.db, labour, entries);
+  }
+
+  async remove(ids: readonly Id[]): Promise<void> {
+    await this.db.delete(labour).where(inArray(labour.id, sql`(select value from ${eachOf(ids)})`));
+  }
+}

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { DayField } from '@/components/form/DayField';
+import { FormScreen } from '@/components/form/FormScreen';
+import { AmountField, NumberField } from '@/components/form/NumberField';
+import { TextField } from '@/components/form/TextField';
+import { Pair } from '@/components/Pair';
+import { Loaded } from '@/components/states/Loaded';
+import { toMajor } from '@/domain/common/money';
+import { readQuantity } from '@/domain/common/typed';
+import type { Id } from '@/domain/common/types';
+import type { MaterialDetails } from '@/domain/costing/types';
+import type { ReceiptSummary } from '@/domain/receipts/types';
+import { useBusiness } from '@/features/business/queries';
+import { useAction, useRecordId, useToday } from '@/features/common/hooks';
+import { useSchemaForm } from '@/features/common/useSchemaForm';
+import { saveMaterial } from '@/features/costing/entries';
+import { materialSchema, type MaterialForm } from '@/features/costing/forms';
+import { useMaterialQuery } from '@/features/costing/queries';
+import { taxIn } from '@/lib/costing/words';
+import type { RouteProps } from '@/navigation/types';
+
+import { BilledNotice, TypedCost } from './EntryParts';
+import { ReceiptField } from './ReceiptField';
+
+export function MaterialFormScreen({ route: { params } }: RouteProps<'MaterialForm'>): ReactElement {
+  const { jobId, entryId } = params;
+  const date = useToday();
+  if (entryId !== undefined) return <EditMaterial id={entryId} />;
+  return (
+    <MaterialFields start={{ jobId, date, description: '', qty: '1', unitCostMinor: '', receiptId: null }} />
+  );
+}
+
+function EditMaterial({ id }: { id: Id }): ReactElement {
+  const { currency } = useBusiness();
+  return (
+    <Loaded query={useMaterialQuery(id)} screenTitle="Edit material">
+      {(entry) => (
+        <MaterialFields
+          id={id}
+          start={{ ...entry, unitCostMinor: toMajor(entry.unitCostMinor, currency) }}
+          billedOn={entry.billedOn}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+interface Props {
+  id?: Id;
+  start: MaterialForm;
+  billedOn?: string | null;
+}
+
+function MaterialFields({ id, start, billedOn = null }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { currency } = useBusiness();
+  const entryId = useRecordId(id);
+  const save = useAction(saveMaterial);
+  const form = useSchemaForm(materialSchema(currency), start);
+  const { control } = form;
+  const [qty, unitCost] = useWatch({ control, name: ['qty', 'unitCostMinor'] });
+
+  async function finish(details: MaterialDetails): Promise<void> {
+    await save(entryId, details);
+    navigation.goBack();
+  }
+
+  // A new material with no cost yet is most often all of its receipt.
+  function fillFrom({ date, totalMinor }: ReceiptSummary): void {
+    if (id !== undefined) return;
+    if (!form.getFieldState('date').isDirty) form.setValue('date', date);
+    if (qty === '1' && unitCost === '')
+      form.setValue('unitCostMinor', toMajor(totalMinor, currency), { shouldValidate: true });
+  }
+
+  return (
+    <FormScreen
+      title={id === undefined ? 'New material' : 'Edit material'}
+      form={form}
+      onSave={finish}
+      saveLabel="Save material"
+      summary={<TypedCost quantity={qty} price={unitCost} />}
+    >
+      <BilledNotice number={billedOn} />
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="Such as Plasterboard"
+        autoFocus={id === undefined}
+      />
+      <Pair>
+        <NumberField control={control} name="qty" label="Quantity" read={readQuantity} />
+        <AmountField
+          control={control}
+          name="unitCostMinor"
+          label="Cost each"
+          hint={`As paid, with any ${taxIn(currency)}.`}
+          currency={currency}
+        />
+      </Pair>
+      <ReceiptField control={control} jobId={start.jobId} onChosen={fillFrom} />
+      <DayField control={control} name="date" label="Date" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactElement } from 'react';
+
+import { Icon } from '@/components/Icon';
+import { Fill } from '@/components/Layout';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import type { Minor } from '@/domain/common/types';
+import { useBusiness, useMoney } from '@/features/business/queries';
+import type { OfferedCost } from '@/features/costing/pull';
+import { dotted, formatDay, formatNumber } from '@/lib/common/format';
+import { taxIn } from '@/lib/costing/words';
+import { radius, size } from '@/theme/metrics';
+import { themedStyles } from '@/theme/usePalette';
+
+interface Props {
+  cost: OfferedCost;
+  /** Null while the mark-up cannot be read. */
+  priceMinor: Minor | null;
+  chosen: boolean;
+  onToggle: () => void;
+}
+
+export function CostChoice({ cost, priceMinor, chosen, onToggle }: Props): ReactElement {
+  const { kind, date, description, qty, unitCostMinor, includes, alsoOn } = cost;
+  const styles = useStyles();
+  const money = useMoney();
+  const { currency } = useBusiness();
+  const count = `${formatNumber(qty)}${kind === 'labour' ? ' h' : ''}`;
+  const less = includes === null ? '' : `, less its ${taxIn(currency)}`;
+  const detail = dotted(formatDay(date), `${count} at ${money(unitCostMinor)}${less}`);
+  const warning = alsoOn && `Also on ${alsoOn.number ?? `a draft ${alsoOn.type}`}`;
+  const price = priceMinor === null ? '—' : money(priceMinor);
+
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={chosen}
+      aria-label={[description, detail, warning, price].filter(Boolean).join(', ')}
+      repeatable
+      onPress={onToggle}
+      style={styles.row}
+    >
+      <Icon icon={chosen ? SquareCheck : Square} tone={chosen ? 'primary' : 'quiet'} size={24} />
+      <Fill>
+        <Text variant="strong" numberOfLines={2}>
+          {description}
+        </Text>
+        <Text variant="small" tone="quiet">
+          {detail}
+        </Text>
+        {warning !== null && (
+          <Text variant="label" tone="warning">
+            {warning}
+          </Text>
+        )}
+      </Fill>
+      <Text variant="strong" tone={chosen ? 'text' : 'quiet'} figures style={styles.price}>
+        {price}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 12,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  price: { maxWidth: '45%', textAlign: 'right' },
+}));

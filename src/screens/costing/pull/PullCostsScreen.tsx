@@ -1,0 +1,138 @@
+import { useNavigation } from '@react-navigation/native';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { SectionHeading } from '@/components/Card';
+import { SumLine } from '@/components/Figures';
+import { NumberField } from '@/components/form/NumberField';
+import { useSubmit } from '@/components/form/useSubmit';
+import { List } from '@/components/list/List';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/states/EmptyState';
+import { Loaded } from '@/components/states/Loaded';
+import { Text } from '@/components/Text';
+import { MAX_LINES } from '@/domain/common/limits';
+import { sumOf } from '@/domain/common/money';
+import type { Id } from '@/domain/common/types';
+import { amountsAt } from '@/domain/costing/pricing';
+import { useMoney } from '@/features/business/queries';
+import { useAction } from '@/features/common/hooks';
+import { useSchemaForm } from '@/features/common/useSchemaForm';
+import { markUpSchema, readMarkUp } from '@/features/costing/forms';
+import { firstChoice, pullCosts, type CostsToPull } from '@/features/costing/pull';
+import { useCostsToPullQuery } from '@/features/costing/queries';
+import { counted } from '@/lib/common/format';
+import type { RouteProps } from '@/navigation/types';
+
+import { CostChoice } from './CostChoice';
+
+const TITLE = 'Job costs';
+
+export function PullCostsScreen({ route: { params } }: RouteProps<'PullCosts'>): ReactElement {
+  return (
+    <Loaded query={useCostsToPullQuery(params.documentId)} screenTitle={TITLE}>
+      {(offer) => <Chooser documentId={params.documentId} loaded={offer} />}
+    </Loaded>
+  );
+}
+
+function Chooser({ documentId, loaded }: { documentId: Id; loaded: CostsToPull }): ReactElement {
+  // Kept as it first loaded, so that the list does not empty while the screen slides away.
+  const [offer] = useState(loaded);
+  const { type, costs, room } = offer;
+  const navigation = useNavigation();
+  const money = useMoney();
+  const pull = useAction(pullCosts);
+  const [chosen, setChosen] = useState<ReadonlySet<Id>>(() => new Set(firstChoice(offer)));
+  const form = useSchemaForm(markUpSchema, { markUp: offer.markUp });
+  const reading = readMarkUp(useWatch({ control: form.control, name: 'markUp' }));
+  const markUp = reading.ok ? reading.value : null;
+  const amounts = useMemo(() => (markUp === null ? null : amountsAt(costs, markUp)), [costs, markUp]);
+  const { submit, problem } = useSubmit(form, async (values) => {
+    await pull(documentId, [...chosen], values.markUp);
+    navigation.goBack();
+  });
+
+  if (costs.length === 0) {
+    const message = 'Chargeable labour and materials from the job show here, until they are billed.';
+    return (
+      <Screen title={TITLE}>
+        <EmptyState icon={HardHat} title="Nothing to add" message={message} />
+      </Screen>
+    );
+  }
+
+  function toggle(id: Id): void {
+    setChosen((before) => {
+      const after = new Set(before);
+      if (!after.delete(id)) after.add(id);
+      return after;
+    });
+  }
+
+  const header = (
+    <>
+      <NumberField
+        control={form.control}
+        name="markUp"
+        label="Mark-up"
+        hint="Added to each cost. The client sees only the price."
+        suffix="%"
+        read={readMarkUp}
+      />
+      {costs.length > room && (
+        <Notice tone="warning">
+          {`One ${type} holds up to ${MAX_LINES} lines, so this one has room for ${room} more. Put the rest on another.`}
+        </Notice>
+      )}
+      <SectionHeading
+        title={`${chosen.size} of ${costs.length} ticked`}
+        action={
+          <Button
+            look="plain"
+            label={chosen.size > 0 ? 'Tick none' : 'Tick all'}
+            onPress={() =>
+              setChosen(new Set(chosen.size > 0 ? [] : costs.slice(0, room).map(({ id }) => id)))
+            }
+          />
+        }
+      />
+    </>
+  );
+  const footer = (
+    <>
+      <SumLine
+        total
+        label={counted(chosen.size, 'line')}
+        value={amounts === null ? '—' : money(sumOf([...chosen], (id) => amounts.get(id) ?? 0))}
+      />
+      {problem !== null && (
+        <Text variant="small" tone="danger" role="alert" centred>
+          {problem}
+        </Text>
+      )}
+      <Button label={`Add to ${type}`} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Screen title={TITLE} scrolls={false} footer={footer}>
+      <List
+        items={costs}
+        keyOf={({ id }) => id}
+        header={header}
+        render={(cost) => (
+          <CostChoice
+            cost={cost}
+            priceMinor={amounts?.get(cost.id) ?? null}
+            chosen={chosen.has(cost.id)}
+            onToggle={() => toggle(cost.id)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

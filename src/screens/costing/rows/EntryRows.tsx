@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import BrickWall from 'lucide-react-native/icons/brick-wall';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { Row, type RowProps } from '@/components/list/Row';
+import type { LabourEntry, MaterialWithReceipt, WithBilling } from '@/domain/costing/types';
+import { useMoney } from '@/features/business/queries';
+import { dotted, formatDay, formatNumber } from '@/lib/common/format';
+import type { Navigation } from '@/navigation/types';
+
+import { useEntryActions } from './useEntryActions';
+
+interface Props<Entry> {
+  entry: WithBilling<Entry>;
+  grouped?: boolean;
+}
+
+const BILLED = { label: 'Billed', tone: 'primary' } as const;
+
+function useSharedProps({ entry, grouped }: Props<LabourEntry | MaterialWithReceipt>): RowProps {
+  const money = useMoney();
+  return {
+    grouped,
+    title: entry.description,
+    menuTitle: `${entry.description}, ${formatDay(entry.date)}`,
+    amount: money(entry.costMinor),
+  };
+}
+
+export function LabourRow(props: Props<LabourEntry>): ReactElement {
+  const { id, jobId, date, hours, rateMinor, chargeable, billedOn } = props.entry;
+  const navigation = useNavigation<Navigation>();
+  const money = useMoney();
+  const { repeatLabour, deleteLabour } = useEntryActions();
+  const edit = (): void => navigation.navigate('LabourForm', { jobId, entryId: id });
+  return (
+    <Row
+      {...useSharedProps(props)}
+      icon={HardHat}
+      detail={dotted(formatDay(date), `${formatNumber(hours)} h at ${money(rateMinor)}`)}
+      pill={billedOn !== null ? BILLED : chargeable ? undefined : { label: 'No charge' }}
+      onPress={edit}
+      actions={[
+        { label: 'Edit', icon: Pencil, onPress: edit },
+        { label: 'Repeat today', icon: Repeat, onPress: () => repeatLabour(id) },
+        { label: 'Delete', icon: Trash, danger: true, onPress: () => deleteLabour(id) },
+      ]}
+    />
+  );
+}
+
+export function MaterialRow(props: Props<MaterialWithReceipt>): ReactElement {
+  const { id, jobId, date, qty, unitCostMinor, receipt, billedOn } = props.entry;
+  const navigation = useNavigation<Navigation>();
+  const money = useMoney();
+  const { deleteMaterial } = useEntryActions();
+  const edit = (): void => navigation.navigate('MaterialForm', { jobId, entryId: id });
+  const countedOn = receipt?.jobId ?? null;
+  const link = countedOn === null || countedOn === jobId ? 'On a receipt' : 'On another job';
+  return (
+    <Row
+      {...useSharedProps(props)}
+      icon={BrickWall}
+      detail={dotted(formatDay(date), `${formatNumber(qty)} at ${money(unitCostMinor)}`)}
+      amountTone={countedOn === null ? undefined : 'quiet'}
+      pill={billedOn !== null ? BILLED : receipt ? { label: link } : undefined}
+      onPress={edit}
+      actions={[
+        { label: 'Edit', icon: Pencil, onPress: edit },
+        { label: 'Delete', icon: Trash, danger: true, onPress: () => deleteMaterial(id) },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/list/Row';
+import type { DocumentSummary } from '@/domain/documents/types';
+import type { ReceiptSummary } from '@/domain/receipts/types';
+import { useMoney } from '@/features/business/queries';
+import { useToday } from '@/features/common/hooks';
+import type { JobRow } from '@/features/costing/loaders';
+import type { Navigation } from '@/navigation/types';
+import { documentRow } from '@/screens/documents/documentRow';
+import { useDocumentActions } from '@/screens/documents/useDocumentActions';
+import { TripRow } from '@/screens/mileage/TripRow';
+import { receiptRow } from '@/screens/receipts/receiptRow';
+import { useReceiptActions } from '@/screens/receipts/useReceiptActions';
+
+import { LabourRow, MaterialRow } from './EntryRows';
+
+export function JobRowView({ row, grouped }: { row: JobRow; grouped?: boolean }): ReactElement {
+  switch (row.section) {
+    case 'labour':
+      return <LabourRow entry={row.record} grouped={grouped} />;
+    case 'materials':
+      return <MaterialRow entry={row.record} grouped={grouped} />;
+    case 'receipts':
+      return <ReceiptRow receipt={row.record} grouped={grouped} />;
+    case 'trips':
+      return <TripRow trip={row.record} grouped={grouped} />;
+    default:
+      return <DocumentRow summary={row.record} grouped={grouped} />;
+  }
+}
+
+function ReceiptRow({ receipt, grouped }: { receipt: ReceiptSummary; grouped?: boolean }): ReactElement {
+  const actionsFor = useReceiptActions();
+  return (
+    <Row
+      {...receiptRow({ ...receipt, jobName: null }, useMoney())}
+      {...actionsFor(receipt.id)}
+      grouped={grouped}
+    />
+  );
+}
+
+function DocumentRow({ summary, grouped }: { summary: DocumentSummary; grouped?: boolean }): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const actionsFor = useDocumentActions();
+  return (
+    <Row
+      {...documentRow(summary, { money: useMoney(), today: useToday() })}
+      onPress={() => navigation.navigate('Document', { documentId: summary.id })}
+      actions={actionsFor(summary)}
+      grouped={grouped}
+    />
+  );
+}

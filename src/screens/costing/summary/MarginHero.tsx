@@ -1,0 +1,77 @@
+import Info from 'lucide-react-native/icons/info';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Inline } from '@/components/Layout';
+import { Tappable } from '@/components/Tappable';
+import { HeroAmount, Text } from '@/components/Text';
+import { leadingMargin, type JobFigures } from '@/domain/costing/figures';
+import { useMoney } from '@/features/business/queries';
+import { formatMarginPercent } from '@/lib/costing/words';
+import { marginLabel } from '@/lib/costing/workings';
+import { radius, space } from '@/theme/metrics';
+import { tintFor } from '@/theme/palette';
+import { usePalette } from '@/theme/usePalette';
+
+export function MarginHero({ figures, onPress }: { figures: JobFigures; onPress: () => void }): ReactElement {
+  const money = useMoney();
+  const palette = usePalette();
+  const { amountMinor, percent } = leadingMargin(figures);
+  const loss = amountMinor < 0;
+  const share = formatMarginPercent(percent);
+  const tone = loss ? 'danger' : percent === null ? 'quiet' : 'primary';
+
+  return (
+    <View style={styles.hero}>
+      <Tappable
+        aria-label={`${marginLabel(figures)}: ${money(amountMinor)}`}
+        accessibilityHint="Shows how it is worked out"
+        onPress={onPress}
+        style={styles.hero}
+      >
+        <Inline gap="xs">
+          <Text variant="label" tone="quiet">
+            {marginLabel(figures)}
+          </Text>
+          <Icon icon={Info} tone="quiet" size={14} />
+        </Inline>
+        <HeroAmount tone={loss ? 'danger' : 'text'}>{money(amountMinor)}</HeroAmount>
+      </Tappable>
+      <Inline style={[styles.badge, { backgroundColor: tintFor(tone, palette) }]}>
+        {tone !== 'quiet' && <Icon icon={loss ? TrendingDown : TrendingUp} tone={tone} size={16} />}
+        {loss && (
+          <Text variant="strong" tone={tone}>
+            Loss
+          </Text>
+        )}
+        <Inline
+          accessible
+          role="group"
+          aria-label={`Margin %${figures.onAgreedPrice ? ' on agreed price' : ''}: ${share}`}
+          style={styles.share}
+        >
+          <Text variant="strong" tone={tone} figures>
+            {share}
+          </Text>
+          <Text variant="small" tone={tone}>
+            {figures.invoicedMinor === 0 ? 'nothing invoiced yet' : 'of invoiced'}
+          </Text>
+        </Inline>
+      </Inline>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center' },
+  badge: {
+    maxWidth: '100%',
+    paddingHorizontal: space.md - 2,
+    paddingVertical: space.xs + 2,
+    borderRadius: radius.card,
+  },
+  share: { flexShrink: 1, flexWrap: 'wrap', gap: 0, columnGap: space.sm - 2 },
+});
