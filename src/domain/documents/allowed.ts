@@ -3,7 +3,7 @@ import type { Day, Id, Minor } from '@/domain/common/types';
 
 import { needsCisAnswer } from './drafts';
 import { stageAmount, stagesOf, unclaimed, type Stage } from './stages';
-import { balanceOf, isInForce, leftToBill } from './status';
+import { balanceOf, daysLate, isInForce, leftToBill } from './status';
 import type { Document, DocumentDates, DocumentView } from './types';
 
 type Money = (amount: Minor) => string;
@@ -96,4 +96,8 @@ export function whyNotAmount(amount: Minor, most: Minor, money: Money): string |
 /** A day before the invoice is fine: deposits often arrive first. */
 export function whyNotPaidOn(date: Day, today: Day): string | null {
   return date > today ? 'That day has not come yet. Record the payment once you have it.' : null;
+}
+
+export function whyNotRemind({ document }: DocumentView, today: Day): string | null {
+  return daysLate(document, today) > 0 ? null : 'This is not late.';
 }

@@ -3,10 +3,19 @@ import { MAX_LINES } from '@/domain/common/limits';
 import { found, refuseIf } from '@/domain/common/refusal';
 import type { Id } from '@/domain/common/types';
 import { lineAmount } from '@/domain/documents/totals';
-import type { DocumentView, DraftChoices, LineDetails, LineEntry, LineItem } from '@/domain/documents/types';
+import type {
+  DocumentView,
+  DraftChoices,
+  LineDetails,
+  LineEntry,
+  LineItem,
+  TypedLine,
+} from '@/domain/documents/types';
 import type { Services } from '@/store/services';
 
 import { draftOf, storeDraft } from './drafts';
+
+const MOST_SUGGESTIONS = 6;
 
 function checkRoom({ lines, document }: DocumentView, more: number): void {
   const full = lines.length + more > MAX_LINES;
@@ -101,15 +110,31 @@ export function moveLine({ records }: Services, documentId: Id, id: Id, to: numb
   });
 }
 
-/** Runs as the builder types, so no screen reads again for it. Undefined forgets the line. */
-export function keepUnfinishedLine(
-  { records }: Services,
+async function setUnfinishedLine(
+  { docs }: Repos,
   id: Id,
   unfinishedLine: DraftChoices['unfinishedLine'],
 ): Promise<void> {
-  return records.writeQuietly(async ({ docs }) => {
-    const document = await docs.find(id);
-    if (document?.status === 'draft')
-      await docs.updateDraft({ id, choices: { ...document.choices, unfinishedLine } });
-  });
+  const document = await docs.find(id);
+  if (document?.status === 'draft')
+    await docs.updateDraft({ id, choices: { ...document.choices, unfinishedLine } });
+}
+
+/** Runs as the builder types, so no screen reads again for it. */
+export function keepUnfinishedLine(
+  { records }: Services,
+  documentId: Id,
+  id: Id,
+  typed: TypedLine,
+): Promise<void> {
+  return records.writeQuietly((repos) => setUnfinishedLine(repos, documentId, { id, typed }));
+}
+
+export function forgetUnfinishedLine({ records }: Services, documentId: Id): Promise<void> {
+  return records.write((repos) => setUnfinishedLine(repos, documentId, undefined));
+}
+
+/** The builder's own earlier lines that fit what has been typed, latest first. */
+export function suggestLines({ records }: Services, typed: string): Promise<LineEntry[]> {
+  return records.read(({ lines }) => lines.like(typed, MOST_SUGGESTIONS));
 }

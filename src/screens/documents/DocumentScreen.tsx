@@ -1,7 +1,103 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { useEffect, useMemo, type ReactElement } from 'react';
 
+import { Button, IconButton } from '@/components/Button';
+import { SectionHeading } from '@/components/Card';
+import { useFeedback } from '@/components/feedback/context';
+import { SumLine } from '@/components/Figures';
+import { List } from '@/components/list/List';
+import { Pair } from '@/components/Pair';
 import { Screen } from '@/components/Screen';
+import { isUntouched } from '@/domain/documents/drafts';
+import type { DocumentView } from '@/domain/documents/types';
+import { useAction } from '@/features/common/hooks';
+import { discardIfUntouched } from '@/features/documents/drafts';
+import { moneyFor } from '@/features/documents/view';
+import { counted } from '@/lib/common/format';
+import { documentName } from '@/lib/documents/words';
+import type { Navigation } from '@/navigation/types';
 
-export function DocumentScreen(): ReactElement {
-  return <Screen title="Document">{null}</Screen>;
+import { AfterLines } from './AfterLines';
+import { DraftNotices } from './DraftNotices';
+import { Headline } from './Headline';
+import { LineRow } from './LineRow';
+import { LinkedDocuments } from './LinkedDocuments';
+import { Payments } from './Payments';
+import { useLineEditor } from './useLineEditor';
+import { useSteps } from './useSteps';
+import { withDocument } from './withDocument';
+
+const AFTER_LINES = 'after the lines';
+// With more lines than this, the total at the top scrolls away while the builder works.
+const FEW_LINES = 2;
+
+export const DocumentScreen = withDocument<'Document'>('Document', DocumentPage);
+
+function DocumentPage({ view }: { view: DocumentView }): ReactElement {
+  const { document, lines } = view;
+  const { showMenu } = useFeedback();
+  const editLine = useLineEditor(document.id);
+  const { main, second, quick, menu } = useSteps(view, editLine);
+  const items = useMemo(() => [...lines, AFTER_LINES] as const, [lines]);
+  const name = documentName(document);
+  useDiscardIfUntouched(view);
+
+  // Keyed, so that a new step is a new button, which the second half of a double tap cannot press.
+  const footer = main && (
+    <>
+      {document.status === 'draft' && lines.length > FEW_LINES && (
+        <SumLine total label="Total" value={moneyFor(view)(document.totalMinor)} />
+      )}
+      <Pair>
+        {second && <Button key={second.label} {...second} look="tinted" />}
+        <Button key={main.label} {...main} />
+      </Pair>
+    </>
+  );
+  const header = (
+    <>
+      <Headline view={view} actions={quick} />
+      {document.status === 'draft' && <DraftNotices view={view} onResumeLine={editLine} />}
+      <Payments view={view} />
+      <LinkedDocuments view={view} />
+      {lines.length > 0 && <SectionHeading title={counted(lines.length, 'line')} />}
+    </>
+  );
+
+  return (
+    <Screen
+      title={name}
+      scrolls={false}
+      actions={
+        <IconButton icon={EllipsisVertical} label="More actions" onPress={() => showMenu(name, menu)} />
+      }
+      footer={footer}
+    >
+      <List
+        items={items}
+        keyOf={(item) => (item === AFTER_LINES ? item : item.id)}
+        kindOf={(item) => typeof item}
+        header={header}
+        render={(item) =>
+          item === AFTER_LINES ? (
+            <AfterLines view={view} />
+          ) : (
+            <LineRow view={view} line={item} onEdit={editLine} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+/** A draft that was opened by mistake leaves nothing in the lists. */
+function useDiscardIfUntouched(view: DocumentView): void {
+  const navigation = useNavigation<Navigation>();
+  const discard = useAction(discardIfUntouched);
+  const untouchedId = isUntouched(view) ? view.document.id : null;
+  useEffect(() => {
+    if (untouchedId === null) return;
+    return navigation.addListener('beforeRemove', () => void discard(untouchedId).catch(console.error));
+  }, [navigation, discard, untouchedId]);
 }

@@ -11,7 +11,20 @@ import type { DocumentSummary } from '@/domain/documents/types';
 import { useAction } from '@/features/common/hooks';
 import { duplicateDocument } from '@/features/documents/copies';
 import { deleteDraft, restoreDraft } from '@/features/documents/drafts';
-import type { Navigation } from '@/navigation/types';
+import type { Navigation, Routes } from '@/navigation/types';
+
+/** Goes back to a document that is already open, so that following links cannot pile up screens. */
+export function useOpenDocument(): (id: Id) => void {
+  const navigation = useNavigation<Navigation>();
+  return (documentId) => {
+    const { routes } = navigation.getState();
+    const at = routes.findIndex(
+      ({ name, params }) => name === 'Document' && (params as Routes['Document']).documentId === documentId,
+    );
+    if (at < 0) navigation.push('Document', { documentId });
+    else navigation.pop(routes.length - 1 - at);
+  };
+}
 
 export function useDeleteDraft(): (id: Id) => Promise<void> {
   const { toast } = useFeedback();
@@ -27,10 +40,9 @@ export function useDeleteDraft(): (id: Id) => Promise<void> {
 export function useDocumentActions(): (
   summary: Pick<DocumentSummary, 'id' | 'type' | 'status'>,
 ) => MenuItem[] {
-  const navigation = useNavigation<Navigation>();
   const duplicate = useAction(duplicateDocument);
   const remove = useDeleteDraft();
-  const open = (documentId: Id): void => navigation.push('Document', { documentId });
+  const open = useOpenDocument();
 
   return (summary) => {
     const { id } = summary;

@@ -1,0 +1,60 @@
+import type { App } from './App';
+
+export interface Line {
+  description?: string;
+  qty?: string;
+  price: string;
+  kind?: 'Labour' | 'Material' | 'Other';
+}
+
+/** On a draft. It ends on the draft. */
+export async function addLine(
+  app: App,
+  { description = 'Brickwork', qty = '1', price, kind = 'Labour' }: Line,
+) {
+  await app.tap('Add line');
+  await app.type('Description', description);
+  await app.type('Quantity', qty);
+  await app.type('Unit price', price);
+  await app.tap(kind);
+  await app.tap('Save line');
+  await app.seeNo('Save line');
+}
+
+/** On a draft. */
+export async function setDates(app: App, { issued, due }: { issued: string; due?: string }) {
+  await app.tap(/^Dates, /);
+  await app.type('Issue date', issued);
+  if (due) await app.type('Due date', due);
+  await app.tap('Save dates');
+  await app.seeNo('Save dates');
+}
+
+interface Options {
+  /** The answer to give, where the app will ask. */
+  cis?: 'Yes' | 'No';
+  dates?: { issued: string; due?: string };
+}
+
+/** From a job, makes a document and marks it sent. It ends on the document. */
+export async function issue(
+  app: App,
+  type: 'quote' | 'invoice',
+  lines: Line[],
+  { cis, dates }: Options = {},
+) {
+  await app.tap(`Add ${type}`);
+  if (cis) await app.tap(cis);
+  for (const line of lines) await addLine(app, line);
+  if (dates) await setDates(app, dates);
+  await app.tap('Mark sent');
+  await app.see('Send again');
+}
+
+/** On an invoice. With no amount, it is paid in full. */
+export async function recordPayment(app: App, amount?: string) {
+  await app.tap('Record payment');
+  if (amount) await app.type('Amount', amount);
+  await app.tap('Save payment');
+  await app.seeNo('Save payment');
+}

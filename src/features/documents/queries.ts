@@ -1,0 +1,11 @@
+import { api, reading } from '@/store/api';
+
+import { suggestLines } from './lines';
+import { loadDocument } from './view';
+
+export const { useDocumentQuery, useLineSuggestionsQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    document: build.query(reading(loadDocument)),
+    lineSuggestions: build.query(reading(suggestLines)),
+  }),
+});

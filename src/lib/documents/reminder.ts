@@ -1,0 +1,28 @@
+import type { Minor } from '@/domain/common/types';
+import { partiesOf } from '@/domain/documents/drafts';
+import { balanceOf } from '@/domain/documents/status';
+import type { DocumentView } from '@/domain/documents/types';
+import { formatDay } from '@/lib/common/format';
+
+/** It gives today's bank details, as an account named on an old invoice may have closed. */
+export function reminderFor(
+  view: DocumentView,
+  money: (amount: Minor) => string,
+): { subject: string; text: string } {
+  const { document, business } = view;
+  const { client, job, business: asIssued } = partiesOf(view);
+  const bankDetails = business.bankDetails || asIssued.bankDetails;
+  const balance = money(balanceOf(document));
+  const owed =
+    document.paidMinor > 0
+      ? `Thank you for the ${money(document.paidMinor)} paid so far. That leaves ${balance} to pay.`
+      : `There is ${balance} to pay.`;
+  const paragraphs = [
+    `Hello ${client.name},`,
+    `A friendly reminder that invoice ${document.number} for ${job.name} was due on ${formatDay(document.dueDate)}. ${owed}`,
+    bankDetails && `Please pay to:\n${bankDetails}\nReference: ${document.number}`,
+    'If you have already paid, thank you, and please ignore this.',
+    `Many thanks,\n${business.ownerName || business.name}`,
+  ];
+  return { subject: `Reminder: invoice ${document.number}`, text: paragraphs.filter(Boolean).join('\n\n') };
+}

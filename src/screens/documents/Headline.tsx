@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import type { MenuItem } from '@/components/feedback/context';
+import { Pill } from '@/components/Figures';
+import { Column, Inline } from '@/components/Layout';
+import { Pair } from '@/components/Pair';
+import { HeroAmount, Text } from '@/components/Text';
+import type { Day } from '@/domain/common/types';
+import { partiesOf } from '@/domain/documents/drafts';
+import { balanceOf, daysLate, isOwing } from '@/domain/documents/status';
+import type { Document, DocumentView } from '@/domain/documents/types';
+import { useToday } from '@/features/common/hooks';
+import { moneyFor } from '@/features/documents/view';
+import { dotted, formatDay } from '@/lib/common/format';
+import { lateness } from '@/lib/documents/words';
+
+import { statusPill } from './documentRow';
+
+function timing(document: Document, today: Day): string | null {
+  const { status, dueDate, settledOn } = document;
+  const late = daysLate(document, today);
+  if (late > 0) return lateness(late);
+  if (isOwing(document)) return dueDate === today ? 'Due today' : `Due ${formatDay(dueDate)}`;
+  if (status === 'sent') return `${dueDate < today ? 'Ran out on' : 'Valid until'} ${formatDay(dueDate)}`;
+  return settledOn && `on ${formatDay(settledOn)}`;
+}
+
+/** Who it is for, its one figure, and where it stands. */
+export function Headline({ view, actions }: { view: DocumentView; actions: MenuItem[] }): ReactElement {
+  const { document } = view;
+  const today = useToday();
+  const { client, job } = partiesOf(view);
+  const partPaid = isOwing(document) && document.paidMinor > 0;
+  const label = partPaid ? 'Still owed' : 'Total';
+  const amount = moneyFor(view)(partPaid ? balanceOf(document) : document.totalMinor);
+  const when = timing(document, today);
+
+  return (
+    <Column>
+      <Column gap="xs">
+        <Text tone="quiet" centred numberOfLines={2}>
+          {dotted(client.name, job.name)}
+        </Text>
+        <Column gap="xs" accessible role="group" aria-label={`${label}: ${amount}`}>
+          <HeroAmount tone={document.status === 'void' ? 'quiet' : 'text'}>{amount}</HeroAmount>
+          {partPaid && (
+            <Text variant="small" tone="quiet" centred>
+              still owed, of {moneyFor(view)(document.totalMinor)}
+            </Text>
+          )}
+        </Column>
+        <Inline style={styles.standing}>
+          <Pill {...statusPill(document.status)} />
+          {when !== null && (
+            <Text variant="label" tone={daysLate(document, today) > 0 ? 'danger' : 'quiet'}>
+              {when}
+            </Text>
+          )}
+        </Inline>
+      </Column>
+      {actions.length > 0 && (
+        <Pair>
+          {actions.map((action) => (
+            <Button key={action.label} {...action} look="tinted" />
+          ))}
+        </Pair>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ standing: { justifyContent: 'center', flexWrap: 'wrap' } });

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { ScrollView } from 'react-native';
+
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import type { LineEntry, TypedLine } from '@/domain/documents/types';
+import { useMoney } from '@/features/business/queries';
+import { useLineSuggestionsQuery } from '@/features/documents/queries';
+import { dotted } from '@/lib/common/format';
+import { LINE_KIND_LABELS } from '@/lib/common/labels';
+import { radius, size, space } from '@/theme/metrics';
+import { themedStyles } from '@/theme/usePalette';
+
+interface Props {
+  control: Control<TypedLine, unknown, LineEntry>;
+  onChoose: (line: LineEntry) => void;
+}
+
+// Enough to tell lines apart. Past it, typing asks for nothing more.
+const LONGEST_SEARCH = 60;
+
+/** Earlier lines in one row, so that the fields below keep still while they change. */
+export function LineSuggestions({ control, onChoose }: Props): ReactElement | null {
+  const styles = useStyles();
+  const money = useMoney();
+  const typed = useWatch({ control, name: 'description' });
+  const { data: lines = [] } = useLineSuggestionsQuery(typed.slice(0, LONGEST_SEARCH).trim());
+  if (lines.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bleed}
+      contentContainerStyle={styles.row}
+    >
+      {lines.map((line) => {
+        const price = money(line.unitPriceMinor) + (line.unit && ` / ${line.unit}`);
+        return (
+          <Tappable
+            key={line.description}
+            aria-label={`Use ${line.description}, ${price}`}
+            onPress={() => onChoose(line)}
+            style={styles.suggestion}
+          >
+            <Text variant="label" tone="primary" numberOfLines={1}>
+              {line.description}
+            </Text>
+            <Text variant="small" tone="quiet" numberOfLines={1}>
+              {dotted(price, LINE_KIND_LABELS[line.kind])}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bleed: { marginHorizontal: -size.gutter, marginTop: -space.sm, flexGrow: 0 },
+  row: { paddingHorizontal: size.gutter, gap: space.sm },
+  suggestion: {
+    minHeight: size.touch,
+    maxWidth: 240,
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.tint,
+  },
+}));

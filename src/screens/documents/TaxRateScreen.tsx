@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Chips } from '@/components/Chips';
+import { FormScreen } from '@/components/form/FormScreen';
+import { NumberField } from '@/components/form/NumberField';
+import { followsUkRules, taxLabel } from '@/domain/common/currency';
+import { readPercent } from '@/domain/common/typed';
+import type { Decimal } from '@/domain/common/types';
+import { useAction } from '@/features/common/hooks';
+import { useSchemaForm } from '@/features/common/useSchemaForm';
+import { setTaxRate } from '@/features/documents/drafts';
+import { taxRateSchema } from '@/features/documents/forms';
+
+import { percentOptions } from './percentOptions';
+import { withDocument, type DocumentProps } from './withDocument';
+
+const UK_RATES = percentOptions(['20', '5', '0']);
+
+export const TaxRateScreen = withDocument<'DocumentTaxRate'>('Rate', TaxRateFields);
+
+function TaxRateFields({
+  view: { document, business },
+  navigation,
+}: DocumentProps<'DocumentTaxRate'>): ReactElement {
+  const form = useSchemaForm(taxRateSchema, { taxRate: document.taxRate });
+  const { control } = form;
+  const typed = useWatch({ control, name: 'taxRate' });
+  const save = useAction(setTaxRate);
+  const tax = taxLabel(business.currency);
+
+  async function finish({ taxRate }: { taxRate: Decimal }): Promise<void> {
+    await save(document.id, taxRate);
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen title={`${tax} rate`} form={form} onSave={finish} saveLabel="Save rate">
+      <NumberField
+        control={control}
+        name="taxRate"
+        label={`${tax} on this ${document.type}`}
+        suffix="%"
+        read={readPercent}
+      />
+      {followsUkRules(business.currency) && (
+        <Chips
+          label="UK rates"
+          options={UK_RATES}
+          value={typed}
+          onChange={(rate) => form.setValue('taxRate', rate, { shouldDirty: true, shouldValidate: true })}
+        />
+      )}
+    </FormScreen>
+  );
+}

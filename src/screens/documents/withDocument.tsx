@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+
+import { Loaded } from '@/components/states/Loaded';
+import type { DocumentView } from '@/domain/documents/types';
+import { useDocumentQuery } from '@/features/documents/queries';
+import type { DocumentRoutes } from '@/navigation/routes/documents';
+import type { RouteProps } from '@/navigation/types';
+
+export type DocumentProps<Name extends keyof DocumentRoutes> = RouteProps<Name> & { view: DocumentView };
+
+/** A screen that is drawn once its route's document has been read. `title` shows until then. */
+export function withDocument<Name extends keyof DocumentRoutes>(
+  title: string,
+  Page: ComponentType<DocumentProps<Name>>,
+): ComponentType<RouteProps<Name>> {
+  return function WithDocument(props) {
+    const { documentId } = props.route.params as DocumentRoutes[Name];
+    return (
+      <Loaded query={useDocumentQuery(documentId)} screenTitle={title}>
+        {(view) => <Page key={view.document.id} {...props} view={view} />}
+      </Loaded>
+    );
+  };
+}
