@@ -1,0 +1,75 @@
+import { fileHolding } from '@testing/backup';
+import { launch, pick, relaunch, see, seeNo, seeValue, tap, type } from '@testing/phone';
+import { addReceipt } from '@testing/receipts';
+import { addSampleRecords } from '@testing/sampleRecords';
+import { addJob, freshServices, servicesFor, VAT_REGISTERED } from '@testing/services';
+import { screen } from '@testing-library/react-native';
+
+it('backs up, and restores from first run on a new phone', async () => {
+  const oldPhone = await servicesFor(VAT_REGISTERED);
+  await addSampleRecords(oldPhone);
+  await launch(oldPhone);
+  await tap('Settings');
+  await tap(/^Back up/);
+  await see('Last backup: Never');
+  await tap('Back up now');
+  await see('Last backup: 6 Jan 2027');
+  expect(oldPhone.sharer.sharedFiles).toEqual(['backups/Builder Invoicing backup 2027-01-06.zip']);
+  await screen.unmount();
+
+  const newPhone = await freshServices();
+  await launch(newPhone);
+  await type('Business name', 'Half typed');
+  await tap('Restore from a backup');
+  newPhone.files.nextPick = fileHolding('a holiday photo');
+  await tap('Choose backup file');
+  await see(/not a Builder Invoicing backup/);
+
+  newPhone.files.nextPick = oldPhone.files.onDisk(oldPhone.sharer.sharedFiles[0]);
+  await tap('Choose backup file');
+  await see('Quotes and invoices: 3');
+  await see('There is nothing on this phone to replace.');
+  await tap('Restore this backup');
+  await seeValue('Next invoice number', '2');
+  await tap('Confirm numbers');
+  await see('Owed to you: £400.00');
+});
+
+it('mentions a backup after 30 days without one, and not one that could not be shared', async () => {
+  const services = await servicesFor();
+  await addJob(services);
+  services.clock.day = '2027-02-04';
+  await launch(services);
+  await see('Owed to you: £0.00');
+  await seeNo(/^No backup for/);
+
+  services.clock.wakeOn('2027-02-05');
+  await see(/^No backup for 30 days/);
+  await tap('Back up');
+  services.sharer.available = false;
+  await tap('Back up now');
+  await see(/Sharing is not available/);
+  await see('Last backup: Never');
+  services.sharer.available = true;
+  await tap('Back up now');
+  await see('Last backup: 5 Feb 2027');
+  await relaunch(services);
+  await see('Owed to you: £0.00');
+  await seeNo(/^No backup for/);
+});
+
+it('confirms a change of currency with an example, or says why it cannot be made', async () => {
+  const services = await servicesFor();
+  await addReceipt(services);
+  await launch(services);
+  await tap('Settings');
+  await tap('Currency, GBP');
+  await pick('Currency', 'JPY');
+  await tap('Save');
+  await see(/£42.50 would lose digits/);
+  await pick('Currency', 'EUR');
+  await tap('Save');
+  await see(/£600.00 becomes €600.00/);
+  await tap('Change');
+  await see('Currency, EUR');
+});
