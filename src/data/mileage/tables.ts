@@ -23,6 +23,19 @@ export const trips = sqliteTable('trips', {
   pricedIn: text().notNull(),
 });
 
+/** Each day's totals, kept by triggers, so that a year costs the same to add up however many trips it has. */
+export const tripDays = sqliteTable(
+  'trip_days',
+  {
+    date: text().notNull(),
+    vehicle: text().$type<Vehicle>().notNull(),
+    trips: integer().notNull(),
+    length: integer().notNull(),
+    claimMinor: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.date, table.vehicle] })],
+);
+
 export const mileageRates = sqliteTable(
   'mileage_rates',
   {

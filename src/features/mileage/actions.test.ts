@@ -5,7 +5,9 @@ import fc from 'fast-check';
 
 import { jobs } from '@/data/jobs/tables';
 import { daysAfter } from '@/domain/common/days';
+import { sumOf } from '@/domain/common/money';
 import { claimFor } from '@/domain/mileage/claims';
+import { tripLength } from '@/domain/mileage/distance';
 import { VEHICLES, type Rates, type Trip } from '@/domain/mileage/types';
 
 import {
@@ -122,6 +124,10 @@ describe('the band', () => {
           );
         }
         const stepByStep = await saved(services);
+        const years = [await loadMileageYear(services, 2025), await loadMileageYear(services, 2026)];
+        expect(sumOf(years, (year) => year.trips)).toBe(stepByStep.length);
+        expect(sumOf(years, (year) => year.length)).toBe(sumOf(stepByStep, tripLength));
+        expect(sumOf(years, (year) => year.claimMinor)).toBe(sumOf(stepByStep, (trip) => trip.claimMinor));
         await services.records.write((repos) => repriceTrips(repos, ALWAYS));
         expect(await saved(services)).toEqual(stepByStep);
       }),

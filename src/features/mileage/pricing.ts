@@ -59,7 +59,7 @@ async function standingOf(
 ): Promise<Standing> {
   const year = periodHolding(trip.date, currency);
   const tariff = await tariffFor(repos, currency, year.year);
-  const travelled = await repos.tripTotals.travelled(year.from, trip, [trip.vehicle]);
+  const travelled = await repos.tripTotals.travelled(year.from, trip);
   return { year, tariff, before: travelled[trip.vehicle] };
 }
 
@@ -71,9 +71,9 @@ async function correctLaterTrips(
 ): Promise<void> {
   const room = bandRoom(tariff, trip.vehicle);
   if (room === null || before >= room) return;
-  const later = await repos.tripTotals.byDay(trip.vehicle, trip, year.to);
-  const days = daysNearBandEnd(later, room - before, tripLength(trip));
-  if (days !== null) await repriceDays(repos, tariff, days, 'none');
+  const days = daysNearBandEnd(await repos.tripTotals.byDay(trip.vehicle, year), room, tripLength(trip));
+  if (days === null || days.to < trip.date) return;
+  await repriceDays(repos, tariff, { ...days, from: days.from < trip.date ? trip.date : days.from }, 'none');
 }
 
 /** Stores a trip that is not there yet. It is priced afresh, unless it brings a claim from another currency. */

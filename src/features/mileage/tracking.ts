@@ -40,13 +40,13 @@ async function matchFeeds({ records, locator }: Services): Promise<void> {
 
 /**
  * Counts fixes towards the running drive, and picks it up again after the app was killed. It is called once,
- * outside React, since the phone may start the app with no screen. Returns a way to stop.
+ * outside React, since the phone may start the app with no screen.
  */
-export function keepMeasuring(services: Services): () => void {
+export function keepMeasuring(services: Services): void {
   const resume = (): void => void matchFeeds(services).catch(leaveAGap);
   services.locator.listen((fixes) => countFixes(services, fixes).catch(leaveAGap));
   resume();
-  return services.clock.onWake(resume);
+  services.clock.onWake(resume);
 }
 
 /** Measuring starts only with `precise` access. */
