@@ -1,4 +1,4 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { desc, sql, type SQL } from 'drizzle-orm';
 
 import { total, within, type Database } from '@/data/common/sql';
 import { documents, payments } from '@/data/documents/tables';
@@ -14,7 +14,7 @@ import {
   type Tile,
 } from '@/domain/overview/types';
 
-import { matches, passes, worth } from './filters';
+import { listed, passes, worth } from './filters';
 
 const SUMMARY = {
   id: documents.id,
@@ -47,21 +47,11 @@ export class OverviewRepo {
   }
 
   /** Newest first. */
-  list(
-    { search, type, filter }: DocumentSearch,
-    asOf: AsOf,
-    { limit, offset }: Page,
-  ): Promise<DocumentSummary[]> {
+  list(search: DocumentSearch, asOf: AsOf, { limit, offset }: Page): Promise<DocumentSummary[]> {
     return this.db
       .select(SUMMARY)
       .from(documents)
-      .where(
-        and(
-          type === null ? undefined : eq(documents.type, type),
-          filter === null ? undefined : passes(filter, asOf),
-          matches(search),
-        ),
-      )
+      .where(listed(search, asOf))
       .orderBy(desc(documents.issueDate), desc(documents.createdAt))
       .limit(limit)
       .offset(offset);

@@ -1,12 +1,14 @@
-import { and, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
-import { within } from '@/data/common/sql';
+import { clients } from '@/data/clients/tables';
+import { holdsWords, within } from '@/data/common/sql';
 import { documents } from '@/data/documents/tables';
+import { jobs } from '@/data/jobs/tables';
 import { searchWords } from '@/domain/common/search';
 import { OWING_STATUSES } from '@/domain/documents/status';
-import type { AsOf, ListFilter } from '@/domain/overview/types';
+import type { AsOf, DocumentSearch, ListFilter } from '@/domain/overview/types';
 
-const { type, status, dueDate, settledOn, totalMinor, paidMinor } = documents;
+const { type, number, jobId, clientId, status, dueDate, settledOn, totalMinor, paidMinor } = documents;
 
 // A part payment makes a late invoice part paid, so only its due date says whether it is late.
 const OWED = sql`${type} = 'invoice' and ${inArray(status, [...OWING_STATUSES])}`;
@@ -29,17 +31,29 @@ export function passes(filter: ListFilter, { today, period }: AsOf): SQL {
   }
 }
 
+const isOwed = (filter: ListFilter): boolean => filter === 'unpaid' || filter === 'overdue';
+
 /** What each document adds to its tile: the balance while it is owed, and otherwise its total. */
 export function worth(filter: ListFilter): SQL {
-  return filter === 'unpaid' || filter === 'overdue' ? sql`${totalMinor} - ${paidMinor}` : sql`${totalMinor}`;
+  return isOwed(filter) ? sql`${totalMinor} - ${paidMinor}` : sql`${totalMinor}`;
 }
 
-/** Every word is in the document's number, its job or its client. */
-export function matches(search: string): SQL | undefined {
-  const holds = (word: string): SQL => sql`(
-    instr(lower(number), ${word}) > 0
-    or job_id in (select id from jobs where instr(search_text, ${word}) > 0)
-    or client_id in (select id from clients where instr(search_text, ${word}) > 0)
+/** SQLite would sort thousands of matches to show thirty. A unary plus makes it read in date order instead. */
+const unindexed = (condition: SQL): SQL => sql`+(${condition})`;
+
+function holdsWord(word: string): SQL {
+  const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
+  return sql`(
+    ${number} like ${pattern} escape '!'
+    or ${jobId} in (select id from ${jobs} where ${holdsWords(word, jobs.searchText)})
+    or ${clientId} in (select id from ${clients} where ${holdsWords(word, clients.searchText)})
   )`;
-  return and(...searchWords(search).map(holds));
+}
+
+/** Every word of the search must be in the document's number, its job or its client. */
+export function listed({ search, type: onlyType, filter }: DocumentSearch, asOf: AsOf): SQL | undefined {
+  const conditions = onlyType === null ? [] : [unindexed(eq(type, onlyType))];
+  if (filter !== null)
+    conditions.push(isOwed(filter) ? passes(filter, asOf) : unindexed(passes(filter, asOf)));
+  return and(...conditions, ...searchWords(search).map(holdsWord));
 }

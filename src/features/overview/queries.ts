@@ -2,9 +2,11 @@ import { api, paging, reading } from '@/store/api';
 
 import { listDocuments, loadHome } from './loaders';
 
-export const { useHomeQuery, useDocumentListInfiniteQuery } = api.injectEndpoints({
+export const overviewApi = api.injectEndpoints({
   endpoints: (build) => ({
     home: build.query(reading(loadHome)),
     documentList: build.infiniteQuery(paging(listDocuments)),
   }),
 });
+
+export const { useHomeQuery, useDocumentListInfiniteQuery } = overviewApi;
