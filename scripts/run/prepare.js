@@ -5,9 +5,20 @@ const path = require('node:path');
 const { build } = require('./build');
 const { inProject } = require('./tools');
 
+const isGlobal = process.env.npm_config_global === 'true';
+
+// To prepare a git URL for a global install, npm links its temporary clone over the folder that it is
+// filling. Minutes later that ends in an obscure error, or in a command that points nowhere.
+if (isGlobal && process.env._PACOTE_NO_PREPARE_) {
+  console.error(`npm cannot install this globally straight from git. Leave out --global, or run:
+  npm pack <the git URL>
+  npm install --global ./builder-invoicing-*.tgz`);
+  process.exit(1);
+}
+
 const isInstallInClone =
   ['ci', 'install'].includes(process.env.npm_command) &&
-  process.env.npm_config_global !== 'true' &&
+  !isGlobal &&
   path.relative(process.env.INIT_CWD ?? '', inProject()) === '';
 
 if (!isInstallInClone) build();
