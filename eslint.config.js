@@ -24,7 +24,7 @@ function importRule(layer, { code, types = [] }) {
     { regex: '(^|/)\\.\\./', message: 'Reach other folders through @/.' },
     { regex: '^(@testing/|@/app/|node:)', message: 'Only the entry, tests and scripts use this.' },
     {
-      regex: '^(date-fns|lucide-react-native|@expo-google-fonts/inter)$',
+      regex: '^(date-fns|lucide-react-native)$',
       allowTypeImports: true,
       message: 'Import the one item, or all of them ship.',
     },
