@@ -1,5 +1,8 @@
-import { needsCisAnswer } from '@/domain/documents/drafts';
+import { profileOf } from '@/domain/business/rules';
+import type { BusinessProfile } from '@/domain/business/types';
+import { needsCisAnswer } from '@/domain/documents/draftTax';
 import type { DocumentDates, DocumentType, LineDetails, PaymentDetails } from '@/domain/documents/types';
+import { saveProfile } from '@/features/business/actions';
 import { createDraft, setClientTax, setDates } from '@/features/documents/drafts';
 import { answerQuote, issueDocument } from '@/features/documents/issuing';
 import { addLines } from '@/features/documents/lines';
@@ -87,3 +90,11 @@ export async function addPayment(
   });
   return id;
 }
+
+export const documentOf = async (services: Services, id: string) =>
+  (await loadDocument(services, id)).document;
+
+export const changeProfile = (services: Services, changes: Partial<BusinessProfile>) =>
+  services.records
+    .read(({ business }) => business.get())
+    .then((business) => saveProfile(services, { ...profileOf(business), ...changes }));

@@ -32,20 +32,6 @@ export class DocsRepo {
       .orderBy(documents.createdAt);
   }
 
-  async draftIds(jobId?: Id): Promise<Id[]> {
-    const rows = await this.db
-      .select({ id: documents.id })
-      .from(documents)
-      .where(
-        and(
-          inArray(documents.type, ['quote', 'invoice']),
-          isDraft,
-          jobId ? eq(documents.jobId, jobId) : undefined,
-        ),
-      );
-    return rows.map(({ id }) => id);
-  }
-
   async hasNumber(type: DocumentType, number: string): Promise<boolean> {
     return (await this.db.$count(documents, and(eq(documents.type, type), eq(documents.number, number)))) > 0;
   }

@@ -1,15 +1,22 @@
 import type { Database } from '@/data/common/sql';
 
 import { DocsRepo } from './DocsRepo';
+import { DraftFiguresRepo } from './DraftFiguresRepo';
 import { LinesRepo } from './LinesRepo';
 import { PaymentsRepo } from './PaymentsRepo';
 
 export interface DocumentRepos {
   docs: DocsRepo;
+  draftFigures: DraftFiguresRepo;
   lines: LinesRepo;
   payments: PaymentsRepo;
 }
 
 export function documentRepos(db: Database): DocumentRepos {
-  return { docs: new DocsRepo(db), lines: new LinesRepo(db), payments: new PaymentsRepo(db) };
+  return {
+    docs: new DocsRepo(db),
+    draftFigures: new DraftFiguresRepo(db),
+    lines: new LinesRepo(db),
+    payments: new PaymentsRepo(db),
+  };
 }

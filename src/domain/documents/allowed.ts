@@ -1,7 +1,7 @@
 // Each rule gives the reason why a thing cannot be done, or null. The button and the write both ask it.
 import type { Day, Id, Minor } from '@/domain/common/types';
 
-import { needsCisAnswer } from './drafts';
+import { needsCisAnswer } from './draftTax';
 import { stageAmount, stagesOf, unclaimed, type Stage } from './stages';
 import { balanceOf, daysLate, isInForce, leftToBill } from './status';
 import type { Document, DocumentDates, DocumentView } from './types';

@@ -3,6 +3,7 @@ import { refuseIf } from '@/domain/common/refusal';
 import type { Decimal, Id } from '@/domain/common/types';
 import { whyNotDates, whyNotEdit } from '@/domain/documents/allowed';
 import { blankDraft, isUntouched, reissuedOn, upToDate } from '@/domain/documents/drafts';
+import { draftFigures } from '@/domain/documents/draftTax';
 import type {
   Document,
   DocumentDates,
@@ -44,7 +45,12 @@ export function createDraft(services: Services, jobId: Id, type: DocumentType): 
 
 /** Keeps the drafts' figures in lists right. For any write that changes the profile, or a job's client. */
 export async function refreshDrafts(repos: Repos, jobId?: Id): Promise<void> {
-  for (const id of await repos.docs.draftIds(jobId)) await storeDraft(repos, await viewOf(repos, id));
+  const drafts = await repos.draftFigures.all(jobId);
+  if (drafts.length === 0) return;
+  const business = await repos.business.get();
+  await repos.draftFigures.saveAll(
+    drafts.map((draft) => ({ id: draft.document.id, ...draftFigures({ ...draft, business }) })),
+  );
 }
 
 export function setDates({ records }: Services, id: Id, dates: DocumentDates): Promise<void> {
@@ -85,7 +91,7 @@ export function setClientTax(
     await repos.clients.save(client);
     await storeDraft(repos, view, answer);
     // Its other drafts that were waiting for the answer take it too.
-    if (view.client.deductsCis === null) await refreshDrafts(repos, view.job.id);
+    if (view.client.deductsCis === null) await refreshDrafts(repos);
   });
 }
 

@@ -7,6 +7,7 @@ import { partiesOf } from '@/domain/documents/drafts';
 import { standingOf, type Standing } from '@/domain/documents/status';
 import type { DocumentView } from '@/domain/documents/types';
 import { advancedTo } from '@/domain/jobs/status';
+import { refuseIfBilledTwice } from '@/features/costing/billing';
 import type { Services } from '@/store/services';
 
 import { moneyFor, viewOf } from './view';
@@ -33,6 +34,7 @@ export function issueDocument({ records, clock }: Services, id: Id): Promise<str
     const { document, original } = view;
     if (document.number !== null) return document.number;
     refuseIf(whyNotIssue(view, moneyFor(view)));
+    await refuseIfBilledTwice(repos, view);
 
     if (original !== null) {
       await repos.payments.move(original.id, id);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/Notice';
 import { whyNotIssue } from '@/domain/documents/allowed';
-import { taxHasChangedSinceOriginal } from '@/domain/documents/drafts';
+import { taxHasChangedSinceOriginal } from '@/domain/documents/draftTax';
 import { isLive } from '@/domain/documents/status';
 import type { DocumentView } from '@/domain/documents/types';
 import { useAction } from '@/features/common/hooks';

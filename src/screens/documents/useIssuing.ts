@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useFeedback } from '@/components/feedback/context';
 import { failureOf } from '@/domain/common/refusal';
-import { hasStaleDate, needsCisAnswer } from '@/domain/documents/drafts';
+import { hasStaleDate } from '@/domain/documents/drafts';
+import { needsCisAnswer } from '@/domain/documents/draftTax';
 import type { DocumentView } from '@/domain/documents/types';
 import { useAction, useToday } from '@/features/common/hooks';
 import { dateToday, setClientTax } from '@/features/documents/drafts';
