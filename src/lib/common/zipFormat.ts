@@ -16,6 +16,8 @@ export const ZIP64_FIELD = 1;
 
 const VERSION = { plain: 20, zip64: 45 };
 const UTF8_NAMES = 0x800;
+// Info-ZIP garbles accented names in a file that claims to come from MS-DOS.
+const UNIX = { madeBy: 0x300, plainFile: 0o100644 * 0x10000 };
 
 export interface ZipEntry {
   name: string;
@@ -85,11 +87,11 @@ export function centralHeader(entry: ZipEntry, made: Date): Uint8Array {
     [2, 0],
     [2, 0],
     [2, 0],
-    [4, 0],
+    [4, UNIX.plainFile],
   ];
   const header = littleEndian(
     [4, SIGNATURE.central],
-    [2, VERSION.zip64],
+    [2, UNIX.madeBy + VERSION.zip64],
     ...sharedFields(entry, name, made),
     [2, extra.length],
     ...commentDiskAndAttributes,
