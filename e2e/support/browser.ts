@@ -3,7 +3,7 @@ import { delimiter, join } from 'node:path';
 
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 
-const onPath = (process.env.PATH ?? '')
+const onPath = String(process.env.PATH)
   .split(delimiter)
   .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)))
   .find((file) => existsSync(file));
