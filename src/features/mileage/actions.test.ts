@@ -9,6 +9,7 @@ import { sumOf } from '@/domain/common/money';
 import { claimFor } from '@/domain/mileage/claims';
 import { tripLength } from '@/domain/mileage/distance';
 import { VEHICLES, type Rates, type Trip } from '@/domain/mileage/types';
+import { changeCurrency } from '@/features/backup/changeCurrency';
 
 import {
   deleteTrip,
@@ -27,9 +28,6 @@ const ALWAYS = { from: '2020-01-01', to: '2030-12-31' };
 const saved = async (services: TestServices) =>
   (await listTrips(services, ALWAYS, { offset: 0, limit: 99 })).reverse();
 const claims = async (services: TestServices) => (await saved(services)).map((trip) => trip.claimMinor);
-
-const useCurrency = (services: TestServices, currency: string) =>
-  services.records.write(async ({ business }) => business.save({ ...(await business.get()), currency }));
 
 const perKm = (rate: string): Rates => ({
   unit: 'km',
@@ -153,12 +151,21 @@ describe("the builder's own rates", () => {
 });
 
 describe('after a change of currency', () => {
+  test("the year's total keeps its face value, and still follows its trips", async () => {
+    const services = await servicesFor();
+    const first = await addTrip(services);
+    await addTrip(services, { distance: '20' });
+    await changeCurrency(services, 'BHD');
+    await deleteTrip(services, first.id);
+    expect(await loadMileageYear(services, 2027)).toMatchObject({ claimMinor: 11_000, trips: 1 });
+  });
+
   test("saved trips keep their claims until that year's rates are set", async () => {
     const services = await servicesFor();
     const first = await addTrip(services, { date: '2026-12-01' });
     const second = await addTrip(services, { date: '2027-01-02' });
     await addTrip(services, { date: '2027-01-03', vehicle: 'bicycle' });
-    await useCurrency(services, 'EUR');
+    await changeCurrency(services, 'EUR');
 
     await deleteTrip(services, (await addTrip(services, { date: '2027-01-01' })).id);
     await restoreTrip(services, await deleteTrip(services, second.id));
@@ -176,7 +183,7 @@ describe('after a change of currency', () => {
     await saveRates(services, 2027, perKm('0.3'));
     await addTrip(services, { date: '2026-12-01', distance: '9990' });
     await addTrip(services, { date: '2027-01-02', unit: 'km' });
-    await useCurrency(services, 'GBP');
+    await changeCurrency(services, 'GBP');
     await addTrip(services, { date: '2026-12-02', distance: '20' });
     await saveOpeningMiles(services, 2026, '0');
     expect(await claims(services)).toEqual([0, 800, 300]);

@@ -60,6 +60,19 @@ it("fills in a job's site and the last distance to it, and keeps what was typed"
   await seeValue('Distance', '7');
 });
 
+it("opens from a job, and counts in that job's costs", async () => {
+  const services = await servicesFor();
+  await addJob(services);
+  await launch(services);
+  await tap('Jobs');
+  await tap(/^Kitchen extension, /);
+  await tap('Add trip');
+  await seeValue('To', '2 Site Road, Leeds');
+  await type('Distance', '100');
+  await tap('Save trip');
+  await see('Costs: £55.00');
+});
+
 it("repeats last year's trip today in two taps, at this year's rate", async () => {
   const services = await servicesFor();
   await addTrip(services, { date: '2026-03-01' });
