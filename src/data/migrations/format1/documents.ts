@@ -33,7 +33,7 @@ CREATE TABLE documents (
 CREATE UNIQUE INDEX documents_by_number ON documents (type, number);
 CREATE INDEX documents_by_job ON documents (job_id, type, status, subtotal_minor, paid_minor);
 CREATE INDEX documents_by_client ON documents (client_id);
-CREATE INDEX documents_by_date ON documents (issue_date, created_at);
+CREATE INDEX documents_by_date ON documents (issue_date, created_at, type, status, due_date, settled_on, number, job_id, client_id);
 CREATE INDEX documents_by_status ON documents (type, status, due_date, total_minor, paid_minor);
 CREATE INDEX documents_by_settlement ON documents (settled_on, status, total_minor) WHERE settled_on IS NOT NULL;
 CREATE INDEX documents_by_quote ON documents (source_quote_id) WHERE source_quote_id IS NOT NULL;
