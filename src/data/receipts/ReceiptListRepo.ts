@@ -8,7 +8,7 @@ import type { ListedReceipt, ReceiptFilter } from '@/domain/receipts/types';
 import { wordStartsOf } from '@/domain/receipts/words';
 
 import { receiptMonths, receipts } from './tables';
-import { monthHasWord, rowid, rowidsWithWord } from './WordIndex';
+import { blocksWithWords, rowid, rowidsWithWord } from './WordIndex';
 
 const { id, supplier, date, totalMinor, category, isRefund, imageUri, createdAt } = receipts;
 const ROW = { id, supplier, date, totalMinor, category, isRefund, imageUri, jobName: jobs.name };
@@ -33,22 +33,20 @@ const chosenInMonth = (chosen: SQL): SQL =>
   sql`select ${rowid} from ${receipts} where ${chosen} and ${IN_MONTH}`;
 
 function matchesInMonth(starts: string[], chosen: SQL | undefined): SQL {
-  const sets = starts.map((start) => rowidsWithWord(start, MONTH));
+  const sets = starts.map((start) => rowidsWithWord(start, blocksWithWords(starts, MONTH)));
   if (chosen) sets.push(chosenInMonth(chosen));
-  return sql`${rowid} in (${sql.join(sets, sql` intersect `)})`;
+  // A block can hold other months' receipts too.
+  return sql`${rowid} in (${sql.join(sets, sql` intersect `)}) and substr(${date}, 1, 7) = m.month`;
 }
 
 function rowidsOnPage(starts: string[], chosen: SQL | undefined, { limit, offset }: Page): SQL {
   const page = sql`${NEWEST_FIRST} limit ${limit} offset ${offset}`;
   if (starts.length === 0)
     return sql`select ${rowid} from ${receipts} where ${chosen ?? sql`1`} order by ${page}`;
-  // These pass over a month without reading its lists of rowids.
-  const mayMatch = and(
-    ...starts.map((start) => monthHasWord(start, MONTH)),
-    chosen && sql`exists (${chosenInMonth(chosen)})`,
-  );
+  // A job's receipts lie in a few months, and the rest are passed over.
+  const mayMatch = chosen ? sql`(select exists (${chosenInMonth(chosen)}))` : sql`1`;
   return sql`select ${rowid} from ${receiptMonths} m cross join ${receipts}
-    where (select ${mayMatch}) and ${matchesInMonth(starts, chosen)} order by m.month desc, ${page}`;
+    where ${mayMatch} and ${matchesInMonth(starts, chosen)} order by m.month desc, ${page}`;
 }
 
 function monthTotal(starts: string[], chosen: SQL | undefined): SQL {

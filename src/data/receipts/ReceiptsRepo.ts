@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import { firstOf, type Database } from '@/data/common/sql';
 import { materialEntries } from '@/data/costing/tables';
@@ -40,8 +40,7 @@ export class ReceiptsRepo {
       .where(eq(receipts.id, saved.id))
       .returning({ rowid });
     const next = { ...saved, ...changes };
-    const sameWords =
-      next.date === saved.date && next.supplier === saved.supplier && next.ocrText === saved.ocrText;
+    const sameWords = next.supplier === saved.supplier && next.ocrText === saved.ocrText;
     if (!row || sameWords) return;
     await this.words.remove({ ...saved, ...row });
     await this.words.add([{ ...next, ...row }]);
@@ -52,23 +51,14 @@ export class ReceiptsRepo {
     if (row) await this.words.remove({ ...saved, ...row });
   }
 
-  /** For a restore, once it has replaced the table's rows. */
-  rebuildSearch(): Promise<void> {
-    return this.words.rebuild();
-  }
-
-  /** Suppliers of the other receipts for that amount on that day. */
-  async suppliersOfAlike(id: Id, { date, totalMinor, isRefund }: ReceiptDetails): Promise<string[]> {
-    const alike = and(
-      eq(receipts.date, date),
-      eq(receipts.totalMinor, totalMinor),
-      eq(receipts.isRefund, isRefund),
-    );
-    const rows = await this.db
-      .select({ supplier: receipts.supplier })
+  /** The receipts for that amount on that day. */
+  alike({ date, totalMinor, isRefund }: ReceiptDetails): Promise<Pick<Receipt, 'id' | 'supplier'>[]> {
+    return this.db
+      .select({ id: receipts.id, supplier: receipts.supplier })
       .from(receipts)
-      .where(and(alike, ne(receipts.id, id)));
-    return rows.map((row) => row.supplier);
+      .where(
+        and(eq(receipts.date, date), eq(receipts.totalMinor, totalMinor), eq(receipts.isRefund, isRefund)),
+      );
   }
 
   async lastCategoryFor(supplier: string): Promise<Category | null> {

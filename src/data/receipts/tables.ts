@@ -26,11 +26,17 @@ export const receiptMonths = sqliteTable('receipt_months', {
   spentMinor: integer().notNull(),
 });
 
-/** Which of a month's receipts hold a word, as their rowids, each followed by a comma. */
-export const receiptWords = sqliteTable('receipt_words', {
+/** The blocks of the word index that a month has had receipts in. */
+export const receiptBlocks = sqliteTable('receipt_blocks', {
   month: text().notNull(),
+  block: integer().notNull(),
+});
+
+/** Which of a block's receipts hold a word, as their places in the block, each followed by a comma. */
+export const receiptWords = sqliteTable('receipt_words', {
+  block: integer().notNull(),
   word: text().notNull(),
-  rowids: text().notNull(),
+  places: text().notNull(),
 });
 
 /** Photo files that may exist and that no receipt names. `turn` only ever rises. */

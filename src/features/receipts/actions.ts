@@ -70,17 +70,12 @@ export async function saveReceipt(
 /** Whether saving would make a second receipt with this supplier, date and total. */
 export function wouldRepeat({ records }: Services, id: Id, details: ReceiptDetails): Promise<boolean> {
   const nameOf = (supplier: string): string => wordsOf(supplier).join('');
-  const isSame = (supplier: string): boolean => nameOf(supplier) === nameOf(details.supplier);
   return records.read(async ({ receipts }) => {
-    if (!(await receipts.suppliersOfAlike(id, details)).some(isSame)) return false;
-    const saved = await receipts.find(id);
-    // The question was answered when these were first saved.
-    return !(
-      saved &&
-      isSame(saved.supplier) &&
-      saved.date === details.date &&
-      saved.totalMinor === details.totalMinor
+    const same = (await receipts.alike(details)).filter(
+      ({ supplier }) => nameOf(supplier) === nameOf(details.supplier),
     );
+    // If this receipt is one of them already, the question has been answered.
+    return same.length > 0 && !same.some((receipt) => receipt.id === id);
   });
 }
 

@@ -1,7 +1,8 @@
-// Triggers keep the month totals and the list of loose photos right, whichever code writes a receipt.
+// Triggers keep each month's total and blocks, and the list of loose photos, right, whichever code writes a receipt.
 const COUNT_NEW = `
   INSERT INTO receipt_months VALUES (substr(new.date, 1, 7), iif(new.is_refund, -1, 1) * new.total_minor)
     ON CONFLICT DO UPDATE SET spent_minor = spent_minor + excluded.spent_minor;
+  INSERT INTO receipt_blocks VALUES (substr(new.date, 1, 7), new.rowid / 128) ON CONFLICT DO NOTHING;
   DELETE FROM loose_photos WHERE path = new.image_uri;`;
 
 const FORGET_OLD = `
@@ -31,11 +32,17 @@ CREATE INDEX receipts_by_supplier ON receipts (supplier COLLATE NOCASE, created_
 
 CREATE TABLE receipt_months (month TEXT PRIMARY KEY, spent_minor INTEGER NOT NULL) STRICT, WITHOUT ROWID;
 
-CREATE TABLE receipt_words (
+CREATE TABLE receipt_blocks (
   month TEXT NOT NULL,
+  block INTEGER NOT NULL,
+  PRIMARY KEY (month, block)
+) STRICT, WITHOUT ROWID;
+
+CREATE TABLE receipt_words (
+  block INTEGER NOT NULL,
   word TEXT NOT NULL,
-  rowids TEXT NOT NULL,
-  PRIMARY KEY (month, word)
+  places TEXT NOT NULL,
+  PRIMARY KEY (block, word)
 ) STRICT, WITHOUT ROWID;
 
 CREATE TABLE loose_photos (turn INTEGER PRIMARY KEY AUTOINCREMENT, path TEXT NOT NULL UNIQUE) STRICT;
