@@ -52,10 +52,10 @@ export function ReceiptCaptureScreen({ route, navigation }: RouteProps<'ReceiptC
       <Viewfinder />
       <Column gap="xs">
         <Text variant="heading" centred>
-          Lay it flat and fill the frame
+          {turnedOff ? 'Choose one, or several at once' : 'Lay it flat and fill the frame'}
         </Text>
         <Text tone="quiet" centred>
-          It is read on this phone, with no signal needed. From the library, you can choose several at once.
+          Read on this phone. No signal needed.
         </Text>
       </Column>
     </Screen>

@@ -1,7 +1,7 @@
 import type { Question } from '@/components/feedback/context';
 import type { Minor } from '@/domain/common/types';
 import type { ReceiptDetails } from '@/domain/receipts/types';
-import { counted, formatDay } from '@/lib/common/format';
+import { formatDay, formatNumber } from '@/lib/common/format';
 
 export function saveTwice(
   { supplier, date, totalMinor }: ReceiptDetails,
@@ -30,6 +30,6 @@ export const SKIP_PHOTO: Question = {
 };
 
 export function photosLost(waiting: number): string {
-  const others = waiting === 0 ? 'what you entered' : `the ${counted(waiting, 'photo')} after it`;
+  const others = waiting === 0 ? 'what you entered' : `${formatNumber(waiting)} more`;
   return `This photo and ${others} will not be saved.`;
 }
