@@ -32,10 +32,10 @@ const MONTHS = {
   render: (month: Month): ReactElement => <SectionHeading title={formatMonth(month)} />,
 };
 
-const NO_DOCUMENTS = {
+export const NO_DOCUMENTS = {
   icon: Files,
   title: 'No quotes or invoices yet',
-  message: 'Start one from a job, or with New quote on Home.',
+  message: 'Start one from Home, or from a job.',
 };
 
 export function DocumentsScreen({ route }: RouteProps<'Documents'>): ReactElement {
@@ -62,7 +62,7 @@ export function DocumentsScreen({ route }: RouteProps<'Documents'>): ReactElemen
             <Chips label="Type" options={TYPES} value={type} onChange={changeType} scrolls />
             <Chips
               label="Status"
-              options={[{ value: null, label: 'Any' }, ...filters]}
+              options={[{ value: null, label: 'Any status' }, ...filters]}
               value={filter}
               onChange={setFilter}
               scrolls

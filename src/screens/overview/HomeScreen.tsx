@@ -18,7 +18,9 @@ import { formatNumber } from '@/lib/common/format';
 import type { Navigation, TabProps } from '@/navigation/types';
 import { BackupReminder } from '@/screens/backup/BackupReminder';
 import { NO_JOBS } from '@/screens/jobs/jobChoices';
+import { ResumeCapture } from '@/screens/receipts/ResumeCapture';
 
+import { NO_DOCUMENTS } from './DocumentsScreen';
 import { Owed } from './Owed';
 import { QuickActions } from './QuickActions';
 import { ReceivedChart } from './ReceivedChart';
@@ -42,6 +44,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
           </>
         )}
       </Loaded>
+      <ResumeCapture />
     </Screen>
   );
 }
@@ -71,7 +74,9 @@ function Standing({ tallies, period, toChase, received, recent }: Home): ReactEl
         </Section>
       )}
       {received.some(({ amountMinor }) => amountMinor > 0) && <ReceivedChart months={received} />}
-      {recent.length > 0 && (
+      {recent.length === 0 ? (
+        <EmptyState {...NO_DOCUMENTS} message="Tap New quote to price a job." />
+      ) : (
         <Section title="Recent">
           <Group>
             {recent.map(row)}

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useTask } from '@/components/feedback/useTask';
@@ -16,9 +17,14 @@ import { useJobQuery } from '@/features/jobs/queries';
 import type { Navigation } from '@/navigation/types';
 import { JOB_CHOICES } from '@/screens/jobs/jobChoices';
 
+// With less room than this, in units of the text's size, an icon would push its label onto two lines.
+const ROOM_FOR_ICONS = 370;
+
 export function QuickActions({ hasJobs }: { hasJobs: boolean }): ReactElement {
   const navigation = useNavigation<Navigation>();
   const create = useAction(createDraft);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = width / fontScale >= ROOM_FOR_ICONS;
   const { run } = useTask();
   const [choosing, setChoosing] = useState(false);
   const [addedJobId, setAddedJobId] = useState<Id | null>(null);
@@ -45,10 +51,15 @@ export function QuickActions({ hasJobs }: { hasJobs: boolean }): ReactElement {
   return (
     <>
       <Pair>
-        <Button icon={Plus} label="New quote" onPress={() => (hasJobs ? setChoosing(true) : addJob(''))} />
+        <Button
+          look={hasJobs ? 'filled' : 'tinted'}
+          icon={hasRoom ? Plus : undefined}
+          label="New quote"
+          onPress={() => (hasJobs ? setChoosing(true) : addJob(''))}
+        />
         <Button
           look="tinted"
-          icon={ScanLine}
+          icon={hasRoom ? ScanLine : undefined}
           label="Scan receipt"
           onPress={() => navigation.navigate('ReceiptCapture')}
         />
