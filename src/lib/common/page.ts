@@ -3,7 +3,7 @@ import { html, trusted, type Html } from './html';
 /** Each stays legible from a black-and-white printer. */
 export const INK = { text: '#0f1f12', quiet: '#4d5a50', accent: '#166114', rule: '#c9d1ca' };
 
-const FONTS = "-apple-system, Roboto, 'Segoe UI', Inter, Helvetica, Arial, sans-serif";
+const FONTS = "-apple-system, Roboto, 'Segoe UI', Helvetica, Arial, sans-serif";
 
 // WebKit prints these pages on iOS and Chromium on Android, so the layout is tables and no fill carries meaning.
 const BASE_STYLE = `

@@ -1,6 +1,7 @@
 import { INK } from '@/lib/common/page';
 
 export const DOCUMENT_STYLE = `
+body { line-height: 1.42; }
 .columns { table-layout: fixed; }
 .letterhead { border-bottom: 2pt solid ${INK.accent}; }
 .letterhead td { vertical-align: middle; padding: 0 0 5mm 8mm; }
@@ -8,7 +9,10 @@ export const DOCUMENT_STYLE = `
 .brand img { display: block; max-width: 64mm; max-height: 24mm; }
 .title { text-align: right; }
 .title h1 { font-size: 28pt; line-height: 1; letter-spacing: -0.02em; }
-.number { font-size: 12pt; font-weight: 600; margin-top: 1.5mm; white-space: pre; }
+.number {
+  width: max-content; max-width: 66mm; margin: 1.5mm 0 0 auto;
+  font-size: 12pt; font-weight: 600; white-space: pre-wrap;
+}
 .stamp { padding: 1mm 4mm; border: 2pt solid; border-radius: 1.5mm; font-size: 15pt; font-weight: 800; }
 .stamp.draft { color: ${INK.quiet}; border-style: dashed; }
 .stamp.paid { color: ${INK.accent}; }
@@ -23,9 +27,10 @@ export const DOCUMENT_STYLE = `
 
 .job { font-size: 13pt; line-height: 1.25; font-weight: 700; margin-bottom: 1mm; }
 .description { width: 100%; }
-.lines .figure { padding-left: 5mm; }
+.description div { min-width: 30mm; }
+.lines .figure { padding-left: 6mm; }
 .lines .unit { padding-left: 2mm; }
-.unit div { width: -webkit-max-content; width: max-content; max-width: 20mm; }
+.unit div { width: max-content; max-width: 20mm; }
 .amount { font-weight: 600; }
 
 .closing { padding-top: 5mm; }
