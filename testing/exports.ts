@@ -9,12 +9,11 @@ import type { DataSet } from '@/domain/exports/types';
 import { makeAccountantZip } from '@/features/exports/accountantZip';
 import { makeExport } from '@/features/exports/actions';
 
+import { unwatched } from './backup';
 import type { TestServices } from './services';
 
 export const TAX_2025 = periodOf('tax', 2025);
 export const TAX_2026 = periodOf('tax', 2026);
-
-export const unwatched: Progress = async () => undefined;
 
 /** The builder cancels after that many steps. */
 export function cancelledAfter(steps: number): Progress {

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { clients } from '@/data/clients/tables';
@@ -9,11 +9,12 @@ import { jobs } from '@/data/jobs/tables';
 import { trips } from '@/data/mileage/tables';
 import { receipts } from '@/data/receipts/tables';
 import type { DayRange } from '@/domain/common/types';
+import type { Totals } from '@/domain/documents/types';
 import type { ExpenseRow, InvoicePayment, IssuedInvoice, LoggedTrip, Position } from '@/domain/exports/types';
 import type { Place } from '@/domain/mileage/types';
-import type { Category } from '@/domain/receipts/types';
 
 import { HAS_NO_RECEIPT, IS_ISSUED_INVOICE, negativeIfRefund } from './counted';
+import { jsonFlag, jsonRow, parsedRows } from './jsonRows';
 
 /** The next `limit` rows within `days`. Going on from the last row keeps late slices as quick as early ones. */
 export interface Slice<Last> {
@@ -24,7 +25,7 @@ export interface Slice<Last> {
 
 type Order = Record<keyof Position, SQLiteColumn>;
 
-const orEmpty = (text: SQLiteColumn): SQL<string> => sql<string>`coalesce(${text}, '')`;
+const orEmpty = (text: SQLiteColumn): SQL => sql`coalesce(${text}, '')`;
 const columnsOf = ({ date, createdAt, id }: Order): SQLiteColumn[] => [date, createdAt, id];
 const placeIn = (order: Order): SQL => sql`(${sql.join(columnsOf(order), sql`, `)})`;
 
@@ -39,14 +40,14 @@ const ON_INVOICE = {
   number: orEmpty(documents.number),
   jobName: jobs.name,
   // As the invoice prints it, whatever the client has been called since.
-  clientName: sql<string>`${documents.frozen} ->> '$.client.name'`,
-  invoice: {
+  clientName: sql`${documents.frozen} ->> '$.client.name'`,
+  invoice: jsonRow<Totals>({
     subtotalMinor: documents.subtotalMinor,
     taxMinor: documents.taxMinor,
     reverseChargeMinor: documents.reverseChargeMinor,
     cisMinor: documents.cisMinor,
     totalMinor: documents.totalMinor,
-  },
+  }),
 };
 
 /** Every list is oldest first. */
@@ -61,24 +62,27 @@ export class ExportRowsRepo {
       .where(
         and(eq(earlier.documentId, payments.documentId), sql`${placeIn(earlier)} < ${placeIn(payments)}`),
       );
-    return this.db
-      .select({
-        ...ON_INVOICE,
-        id: payments.id,
-        date: payments.date,
-        createdAt: payments.createdAt,
-        method: payments.method,
-        amountMinor: payments.amountMinor,
-        paidBeforeMinor: sql<number>`${paidBefore}`,
-        clientId: documents.clientId,
-        issueDate: documents.issueDate,
-      })
-      .from(payments)
-      .innerJoin(documents, eq(documents.id, payments.documentId))
-      .innerJoin(jobs, eq(jobs.id, documents.jobId))
-      .where(inSlice(payments, slice))
-      .orderBy(...columnsOf(payments))
-      .limit(slice.limit);
+    const row = jsonRow<InvoicePayment>({
+      ...ON_INVOICE,
+      id: payments.id,
+      date: payments.date,
+      createdAt: payments.createdAt,
+      method: payments.method,
+      amountMinor: payments.amountMinor,
+      paidBeforeMinor: paidBefore,
+      clientId: documents.clientId,
+      issueDate: documents.issueDate,
+    });
+    return parsedRows(
+      this.db
+        .select({ row })
+        .from(payments)
+        .innerJoin(documents, eq(documents.id, payments.documentId))
+        .innerJoin(jobs, eq(jobs.id, documents.jobId))
+        .where(inSlice(payments, slice))
+        .orderBy(...columnsOf(payments))
+        .limit(slice.limit),
+    );
   }
 
   invoices(slice: Slice<Position>): Promise<IssuedInvoice[]> {
@@ -88,86 +92,111 @@ export class ExportRowsRepo {
       .select({ paid: total(payments.amountMinor) })
       .from(payments)
       .where(and(eq(payments.documentId, documents.id), lte(payments.date, slice.days.to)));
-    return this.db
-      .select({
-        ...ON_INVOICE,
-        ...order,
-        status: documents.status,
-        dueDate: documents.dueDate,
-        paidMinor: documents.paidMinor,
-        paidByPeriodEndMinor: sql<number>`${paidByPeriodEnd}`,
-        replaces: orEmpty(original.number),
-      })
-      .from(documents)
-      .innerJoin(jobs, eq(jobs.id, documents.jobId))
-      .leftJoin(original, eq(original.id, documents.correctsId))
-      .where(and(inSlice(order, slice), IS_ISSUED_INVOICE))
-      .orderBy(...columnsOf(order))
-      .limit(slice.limit);
+    const row = jsonRow<IssuedInvoice>({
+      ...ON_INVOICE,
+      ...order,
+      status: documents.status,
+      dueDate: documents.dueDate,
+      paidMinor: documents.paidMinor,
+      paidByPeriodEndMinor: paidByPeriodEnd,
+      replaces: orEmpty(original.number),
+    });
+    return parsedRows(
+      this.db
+        .select({ row })
+        .from(documents)
+        .innerJoin(jobs, eq(jobs.id, documents.jobId))
+        .leftJoin(original, eq(original.id, documents.correctsId))
+        .where(and(inSlice(order, slice), IS_ISSUED_INVOICE))
+        .orderBy(...columnsOf(order))
+        .limit(slice.limit),
+    );
   }
 
   receipts(slice: Slice<Position>): Promise<ExpenseRow[]> {
-    return this.db
-      .select({
-        ...FOR_JOB,
-        id: receipts.id,
-        date: receipts.date,
-        createdAt: receipts.createdAt,
-        source: sql<ExpenseRow['source']>`case
+    const row = jsonRow<ExpenseRow>({
+      ...FOR_JOB,
+      id: receipts.id,
+      date: receipts.date,
+      createdAt: receipts.createdAt,
+      source: sql`case
           when ${receipts.isRefund} then 'refund'
           when ${receipts.imageUri} is null then 'expense'
           else 'receipt' end`,
-        supplier: receipts.supplier,
-        description: sql<string>`''`,
-        category: receipts.category,
-        grossMinor: negativeIfRefund(receipts.totalMinor),
-        taxMinor: negativeIfRefund(receipts.taxMinor),
-        taxReclaimable: receipts.taxReclaimable,
-        imageUri: receipts.imageUri,
-      })
-      .from(receipts)
-      .leftJoin(jobs, eq(jobs.id, receipts.jobId))
-      .leftJoin(clients, eq(clients.id, jobs.clientId))
-      .where(inSlice(receipts, slice))
-      .orderBy(...columnsOf(receipts))
-      .limit(slice.limit);
+      supplier: receipts.supplier,
+      description: sql`''`,
+      category: receipts.category,
+      grossMinor: negativeIfRefund(receipts.totalMinor),
+      taxMinor: negativeIfRefund(receipts.taxMinor),
+      taxReclaimable: jsonFlag(receipts.taxReclaimable),
+      imageUri: receipts.imageUri,
+    });
+    return parsedRows(
+      this.db
+        .select({ row })
+        .from(receipts)
+        .leftJoin(jobs, eq(jobs.id, receipts.jobId))
+        .leftJoin(clients, eq(clients.id, jobs.clientId))
+        .where(inSlice(receipts, slice))
+        .orderBy(...columnsOf(receipts))
+        .limit(slice.limit),
+    );
   }
 
   materialsWithNoReceipt(slice: Slice<Position>): Promise<ExpenseRow[]> {
-    return this.db
-      .select({
-        ...FOR_JOB,
-        id: materialEntries.id,
-        date: materialEntries.date,
-        createdAt: materialEntries.createdAt,
-        source: sql<'material'>`'material'`,
-        supplier: sql<string>`''`,
-        description: materialEntries.description,
-        category: sql<Category>`'materials'`,
-        grossMinor: materialEntries.costMinor,
-        taxMinor: sql<number>`0`,
-        taxReclaimable: sql`0`.mapWith(Boolean),
-        imageUri: sql<null>`null`,
-      })
-      .from(materialEntries)
-      .innerJoin(jobs, eq(jobs.id, materialEntries.jobId))
-      .innerJoin(clients, eq(clients.id, jobs.clientId))
-      .where(and(inSlice(materialEntries, slice), HAS_NO_RECEIPT))
-      .orderBy(...columnsOf(materialEntries))
-      .limit(slice.limit);
+    const row = jsonRow<ExpenseRow>({
+      ...FOR_JOB,
+      id: materialEntries.id,
+      date: materialEntries.date,
+      createdAt: materialEntries.createdAt,
+      source: sql`'material'`,
+      supplier: sql`''`,
+      description: materialEntries.description,
+      category: sql`'materials'`,
+      grossMinor: materialEntries.costMinor,
+      taxMinor: sql`0`,
+      taxReclaimable: jsonFlag(sql`0`),
+      imageUri: sql`null`,
+    });
+    return parsedRows(
+      this.db
+        .select({ row })
+        .from(materialEntries)
+        .innerJoin(jobs, eq(jobs.id, materialEntries.jobId))
+        .innerJoin(clients, eq(clients.id, jobs.clientId))
+        .where(and(inSlice(materialEntries, slice), HAS_NO_RECEIPT))
+        .orderBy(...columnsOf(materialEntries))
+        .limit(slice.limit),
+    );
   }
 
   /** In the order in which they fill the band. */
   trips({ days, after, limit }: Slice<Place>): Promise<LoggedTrip[]> {
-    const { id: _id, jobId: _jobId, pricedIn: _pricedIn, ...columns } = getTableColumns(trips);
     const place = sql`(${trips.date}, ${trips.entryNo}) > (${after?.date ?? days.from}, ${after?.entryNo ?? -1})`;
-    return this.db
-      .select({ ...FOR_JOB, ...columns })
-      .from(trips)
-      .leftJoin(jobs, eq(jobs.id, trips.jobId))
-      .leftJoin(clients, eq(clients.id, jobs.clientId))
-      .where(and(place, lte(trips.date, days.to)))
-      .orderBy(trips.date, trips.entryNo)
-      .limit(limit);
+    const row = jsonRow<LoggedTrip>({
+      ...FOR_JOB,
+      date: trips.date,
+      entryNo: trips.entryNo,
+      fromText: trips.fromText,
+      toText: trips.toText,
+      purpose: trips.purpose,
+      distance: trips.distance,
+      unit: trips.unit,
+      vehicle: trips.vehicle,
+      returnTrip: jsonFlag(trips.returnTrip),
+      length: trips.length,
+      claimMinor: trips.claimMinor,
+      claimParts: sql`json(${trips.claimParts})`,
+    });
+    return parsedRows(
+      this.db
+        .select({ row })
+        .from(trips)
+        .leftJoin(jobs, eq(jobs.id, trips.jobId))
+        .leftJoin(clients, eq(clients.id, jobs.clientId))
+        .where(and(place, lte(trips.date, days.to)))
+        .orderBy(trips.date, trips.entryNo)
+        .limit(limit),
+    );
   }
 }

@@ -24,8 +24,12 @@ export function inOrderOfEntry(a: Position, b: Position): number {
   return a.createdAt === b.createdAt ? 0 : a.createdAt < b.createdAt ? -1 : 1;
 }
 
-export function incomeRowOf(payment: InvoicePayment): IncomeRow {
-  return { ...payment, ...shareOfPayment(payment.invoice, payment.paidBeforeMinor, payment.amountMinor) };
+/** Fills in the record that it is given, as copying thousands is slow. So does `withTravelled`. */
+export function withShare(payment: InvoicePayment): IncomeRow {
+  return Object.assign(
+    payment,
+    shareOfPayment(payment.invoice, payment.paidBeforeMinor, payment.amountMinor),
+  );
 }
 
 /** A void invoice keeps its row, so that the numbers show no gap, and counts for nothing. */
@@ -50,6 +54,6 @@ function travelledIn(unit: DistanceUnit, { claimParts: [first, second], length }
   return first?.unit === unit && !second ? first.distance : distanceIn(unit, length);
 }
 
-export function tripRowOf(trip: LoggedTrip, unit: DistanceUnit): TripRow {
-  return { ...trip, travelled: travelledIn(unit, trip) };
+export function withTravelled(trip: LoggedTrip, unit: DistanceUnit): TripRow {
+  return Object.assign(trip, { travelled: travelledIn(unit, trip) });
 }

@@ -3,8 +3,9 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { Cancelled } from '@/domain/common/progress';
+import { unwatched } from '@testing/backup';
 import { addInvoice, addPayment } from '@testing/documents';
-import { cancelledAfter, exportedZip, TAX_2025, TAX_2026, unwatched } from '@testing/exports';
+import { cancelledAfter, exportedZip, TAX_2025, TAX_2026 } from '@testing/exports';
 import { addReceipt } from '@testing/receipts';
 import { servicesFor, type TestServices } from '@testing/services';
 import { addTrip } from '@testing/trips';

@@ -90,7 +90,7 @@ export async function makeAccountantZip(
     const photos = await addPhotos(zip, expenses, currency, stage(progress, 0.1, 0.85));
     missingPhotos = expenses.filter(({ imageUri }) => imageUri !== null).length - photos.size;
 
-    const addCsv = async (title: string, csv: Promise<string>): Promise<void> =>
+    const addCsv = async (title: string, csv: Promise<Uint8Array>): Promise<void> =>
       zip.add(`${exportName(title, period)}.csv`, await csv);
     await addCsv('Income', incomeCsv(income, currency, stage(progress, 0.85, 0.87)));
     await addCsv('Invoices', invoicesCsv(invoices, currency, stage(progress, 0.87, 0.89)));

@@ -24,13 +24,14 @@ export function exportPath(title: string, period: Period): StoredPath {
   return `${SHARED_FOLDERS.exports}/${exportName(title, period)}`;
 }
 
+/** A CSV's bytes, or a PDF's HTML. */
 async function contentOf(
   services: Services,
   dataSet: DataSet,
   format: Format,
   heading: Heading,
   progress: Progress,
-): Promise<string> {
+): Promise<Uint8Array | string> {
   const { period } = heading;
   const { currency } = heading.business;
   const reading = stage(progress, 0, 0.6);
@@ -81,7 +82,7 @@ export async function makeExport(
   await progress(beforeSaving);
 
   const name = exportPath(DATA_SET_LABELS[dataSet], period);
-  if (format === 'pdf')
+  if (typeof content === 'string')
     return keptUnlessCancelled(services, await services.printer.print(content, name), progress);
   await services.files.write(`${name}.csv`, content);
   return keptUnlessCancelled(services, `${name}.csv`, progress);

@@ -4,7 +4,7 @@ import { daysBetween } from '@/domain/common/days';
 import { periodHolding, type Period } from '@/domain/common/periods';
 import { stage, type Progress } from '@/domain/common/progress';
 import type { Currency, Day, DayRange } from '@/domain/common/types';
-import { incomeRowOf, inOrderOfEntry, ROWS_AT_A_TIME, tripRowOf } from '@/domain/exports/rows';
+import { inOrderOfEntry, ROWS_AT_A_TIME, withShare, withTravelled } from '@/domain/exports/rows';
 import type { ExpenseRow, IncomeRow, IssuedInvoice, Mileage, TripRow } from '@/domain/exports/types';
 import { tariffFor } from '@/features/mileage/pricing';
 import type { Services } from '@/store/services';
@@ -30,7 +30,7 @@ async function readAll<Row extends { date: Day }>(
 
 export function loadIncome(services: Services, period: Period, progress: Progress): Promise<IncomeRow[]> {
   return readAll<IncomeRow>(services, period, progress, async (rows, slice) =>
-    (await rows.payments(slice)).map(incomeRowOf),
+    (await rows.payments(slice)).map(withShare),
   );
 }
 
@@ -65,7 +65,7 @@ export async function loadMileage(
   const { year } = periodHolding(period.to, currency);
   const { unit, openingMiles } = await services.records.read((repos) => tariffFor(repos, currency, year));
   const rows = await readAll<TripRow>(services, period, progress, async (trips, slice) =>
-    (await trips.trips(slice)).map((trip) => tripRowOf(trip, unit)),
+    (await trips.trips(slice)).map((trip) => withTravelled(trip, unit)),
   );
   return { rows, unit, openingMiles };
 }

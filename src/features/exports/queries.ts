@@ -18,10 +18,12 @@ export async function loadPreview({ records }: Services, { dataSet, period }: Se
   };
 }
 
-export const { useExportChoiceQuery, useExportYearsQuery, useExportPreviewQuery } = api.injectEndpoints({
+export const exportsApi = api.injectEndpoints({
   endpoints: (build) => ({
     exportChoice: build.query(reading(loadChoice)),
     exportYears: build.query(reading(yearsWithRecords)),
     exportPreview: build.query(reading(loadPreview)),
   }),
 });
+
+export const { useExportChoiceQuery, useExportYearsQuery, useExportPreviewQuery } = exportsApi;

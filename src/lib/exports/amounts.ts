@@ -23,32 +23,42 @@ export function shownIn<Row>(
   );
 }
 
-function salesAmounts<Row>(currency: Currency, shareOf: (row: Row) => Share): Amount<Row>[] {
+function salesAmounts<Row>(
+  currency: Currency,
+  shareOf: (row: Row) => Share,
+  payable: Amount<Row>,
+): Amount<Row>[] {
   // Outside GBP they appear only for invoices from before a change of currency, whose rows must still add up.
   const optionalIn = followsUkRules(currency) ? 'print' : 'both';
   return [
     { heading: 'Net', amount: (row) => shareOf(row).netMinor },
     { heading: taxLabel(currency), amount: (row) => shareOf(row).taxMinor },
     { heading: 'Gross', amount: (row) => shareOf(row).netMinor + shareOf(row).taxMinor },
-    { heading: 'Reverse charge VAT', amount: (row) => shareOf(row).reverseChargeMinor, optionalIn },
     { heading: 'CIS deducted', amount: (row) => shareOf(row).cisMinor, optionalIn },
+    payable,
+    // Last, because it is no part of the sum.
+    { heading: 'Reverse charge VAT', amount: (row) => shareOf(row).reverseChargeMinor, optionalIn },
   ];
 }
 
 export function incomeAmounts(currency: Currency): Amount<IncomeRow>[] {
-  return [
-    ...salesAmounts(currency, (row: IncomeRow) => row),
-    { heading: 'Received', amount: (row) => row.amountMinor },
-  ];
+  return salesAmounts<IncomeRow>(currency, (row) => row, {
+    heading: 'Received',
+    amount: (row) => row.amountMinor,
+  });
+}
+
+function wholeOf(row: IssuedInvoice): Share {
+  const { subtotalMinor, taxMinor, reverseChargeMinor, cisMinor } = figuresThatCount(row);
+  return { netMinor: subtotalMinor, taxMinor, reverseChargeMinor, cisMinor };
 }
 
 export function invoiceAmounts(currency: Currency): Amount<IssuedInvoice>[] {
   return [
-    ...salesAmounts(currency, (row: IssuedInvoice) => {
-      const { subtotalMinor, taxMinor, reverseChargeMinor, cisMinor } = figuresThatCount(row);
-      return { netMinor: subtotalMinor, taxMinor, reverseChargeMinor, cisMinor };
+    ...salesAmounts(currency, wholeOf, {
+      heading: 'Total due',
+      amount: (row) => figuresThatCount(row).totalMinor,
     }),
-    { heading: 'Total due', amount: (row) => figuresThatCount(row).totalMinor },
     { heading: 'Unpaid at period end', amount: unpaidAtPeriodEnd },
   ];
 }

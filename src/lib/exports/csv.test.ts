@@ -1,17 +1,19 @@
 import fc from 'fast-check';
 
-import { csvRows, unwatched } from '@testing/exports';
+import { unwatched } from '@testing/backup';
+import { csvRows } from '@testing/exports';
 
 import { csvOf, plainColumn, typedColumn } from './csv';
 
 const COLUMNS = [typedColumn('Supplier', (text: string) => text), plainColumn('Gross', () => '-5.00')];
-const readBack = async (texts: string[]) => csvRows(await csvOf(COLUMNS, texts, unwatched));
+const written = async (texts: string[]) => Buffer.from(await csvOf(COLUMNS, texts, unwatched)).toString();
+const readBack = async (texts: string[]) => csvRows(await written(texts));
 
 test('a file is a byte-order mark, a header and its rows', async () => {
-  expect(await csvOf(COLUMNS, ['4" Pipes\nLeeds', 'A; B', ''], unwatched)).toBe(
+  expect(await written(['4" Pipes\nLeeds', 'A; B', ''])).toBe(
     '\ufeffSupplier,Gross\r\n"4"" Pipes\nLeeds",-5.00\r\n"A; B",-5.00\r\n,-5.00\r\n',
   );
-  expect(await csvOf(COLUMNS, [], unwatched)).toBe('\ufeffSupplier,Gross\r\n');
+  expect(await written([])).toBe('\ufeffSupplier,Gross\r\n');
 });
 
 test.each([

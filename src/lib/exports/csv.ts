@@ -1,7 +1,9 @@
+import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 
 import type { Progress } from '@/domain/common/progress';
 import { ROWS_AT_A_TIME } from '@/domain/exports/rows';
+import { joined } from '@/lib/common/zipFormat';
 
 export interface CsvColumn<Row> {
   heading: string;
@@ -31,20 +33,21 @@ export function plainColumn<Row>(heading: string, cell: (row: Row) => string): C
   return { heading, typed: false, cell };
 }
 
-/** A header and its rows, with no title or totals. */
+/** A header and its rows, in UTF-8, with no title or totals. */
 export async function csvOf<Row>(
   columns: readonly CsvColumn<Row>[],
   rows: readonly Row[],
   progress: Progress,
-): Promise<string> {
+): Promise<Uint8Array> {
   // Typed text is always quoted, as LibreOffice also splits on semicolons and tabs.
   const layout = { quotes: columns.map(({ typed }) => typed), newline: LINE_END };
   const cellsOf = (row: Row): (string | null)[] => columns.map(({ cell }) => cell(row) || null);
   const header = Papa.unparse([columns.map(({ heading }) => heading)]);
-  const lines = [BYTE_ORDER_MARK + header];
+  const chunks = [strToU8(BYTE_ORDER_MARK + header + LINE_END)];
   for (let done = 0; done < rows.length; done += ROWS_AT_A_TIME) {
     await progress(done / rows.length);
-    lines.push(Papa.unparse(rows.slice(done, done + ROWS_AT_A_TIME).map(cellsOf), layout));
+    const lines = Papa.unparse(rows.slice(done, done + ROWS_AT_A_TIME).map(cellsOf), layout);
+    chunks.push(strToU8(lines + LINE_END));
   }
-  return lines.join(LINE_END) + LINE_END;
+  return joined(chunks);
 }

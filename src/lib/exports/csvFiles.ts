@@ -42,7 +42,7 @@ export function incomeCsv(
   rows: readonly IncomeRow[],
   currency: Currency,
   progress: Progress,
-): Promise<string> {
+): Promise<Uint8Array> {
   const columns: CsvColumn<IncomeRow>[] = [
     plainColumn('Date', (row) => row.date),
     typedColumn('Invoice', (row) => row.number),
@@ -58,7 +58,7 @@ export function invoicesCsv(
   rows: readonly IssuedInvoice[],
   currency: Currency,
   progress: Progress,
-): Promise<string> {
+): Promise<Uint8Array> {
   const columns: CsvColumn<IssuedInvoice>[] = [
     plainColumn('Date', (row) => row.date),
     typedColumn('Invoice', (row) => row.number),
@@ -81,7 +81,7 @@ export function expensesCsv(
   currency: Currency,
   progress: Progress,
   photos?: ReadonlyMap<Id, string>,
-): Promise<string> {
+): Promise<Uint8Array> {
   const columns: CsvColumn<ExpenseRow>[] = [
     plainColumn('Date', (row) => row.date),
     typedColumn('Supplier', (row) => row.supplier),
@@ -96,7 +96,11 @@ export function expensesCsv(
   return csvOf(columns, rows, progress);
 }
 
-export function mileageCsv({ rows, unit }: Mileage, currency: Currency, progress: Progress): Promise<string> {
+export function mileageCsv(
+  { rows, unit }: Mileage,
+  currency: Currency,
+  progress: Progress,
+): Promise<Uint8Array> {
   const columns: CsvColumn<TripRow>[] = [
     plainColumn('Date', (row) => row.date),
     typedColumn('From', (row) => row.fromText),

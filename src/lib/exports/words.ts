@@ -32,7 +32,7 @@ export const SOURCE_LABELS: Record<ExpenseRow['source'], string> = {
   receipt: 'Receipt',
   expense: 'Expense',
   refund: 'Refund',
-  material: 'Material, no receipt',
+  material: 'No receipt',
 };
 
 export const DISTANCE_HEADINGS: Record<DistanceUnit, string> = { mi: 'Miles', km: 'Kilometres' };

@@ -1,9 +1,9 @@
 // iOS does not repeat a table's headings. So rows go into tables that each fit a page, and are kept whole.
 
 // The room for rows on iOS, which sets the page a little larger than Android does.
-const ROOM_MM = 222;
+const ROOM_MM = 224;
 const LINE_MM = 4.05;
-const PADDING_MM = 2.8;
+const PADDING_MM = 2.2;
 // Generous, since words wrap early. A wrong guess only moves a page break.
 const CHARACTER_MM = 1.6;
 

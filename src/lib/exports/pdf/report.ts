@@ -42,15 +42,16 @@ interface RowTables<Row> {
 
 // As iOS sets it. Android has a little more.
 const PAGE_WIDTH_MM = 170;
+const ROOM_FOR_FIGURES_MM = 106;
 
-function rowTables<Row extends { date: Day }>(report: Report<Row>): RowTables<Row> {
-  const { figures, rows } = report;
+function rowTables<Row extends { date: Day }>(report: Report<Row>, months: Row[][]): RowTables<Row> {
+  const { figures } = report;
   const details: Detail<Row>[] = [
     // The table's title gives the year.
     { heading: 'Date', widthMm: 13, cell: ({ date }) => [formatDay(date).replace(/ \d+$/, '')] },
     ...report.details,
   ];
-  const { headings, typeSize, columns, widthMm } = figureColumns(figures, rows);
+  const { headings, typeSize, columns, widthMm } = figureColumns(figures, months, ROOM_FOR_FIGURES_MM);
   const roomLeft = PAGE_WIDTH_MM - widthMm - sumOf(details, (detail) => detail.widthMm ?? 0);
 
   return {
@@ -107,8 +108,11 @@ export async function reportHtml<Row extends { date: Day }>(
   progress: Progress,
 ): Promise<string> {
   const { title, counting, rows, figures, breakdown } = report;
-  const { layOut, table, totalLine } = rowTables(report);
   const months = [...byMonth(rows)].map(([month, its]): [string, Row[]] => [formatMonth(month), its]);
+  const { layOut, table, totalLine } = rowTables(
+    report,
+    months.map(([, its]) => its),
+  );
   const tables: Html[] = [];
   let done = 0;
 

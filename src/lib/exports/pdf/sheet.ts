@@ -16,17 +16,17 @@ export interface Heading {
 
 const STYLE = `
 body { font-size: 8.5pt; line-height: 1.35; }
-h2 { font-size: 11pt; margin: 0; padding-top: 7mm; }
+h2 { font-size: 11pt; margin: 0; padding-top: 6mm; }
 .top, .pair { table-layout: fixed; }
 .between { width: 12mm; }
 .owner { text-align: right; }
 .lead { font-size: 10.5pt; margin-top: 1mm; }
 .rows { table-layout: fixed; }
-.rows th, .rows td { padding: 1.3mm 0 1.3mm 2.5mm; }
+.rows th, .rows td { padding: 1mm 0 1mm 2.5mm; }
 .rows thead th { font-size: inherit; white-space: normal; vertical-align: bottom; }
 .rows .total td { font-weight: 700; border-top: 1pt solid ${INK.text}; border-bottom: 0; }
 .rows .total { page-break-before: avoid; }
-.note { color: ${INK.quiet}; margin-top: 1.5mm; }
+.note { color: ${INK.quiet}; margin-top: 1mm; }
 `;
 
 export function notes(...sentences: (string | false)[]): Html {

@@ -22,10 +22,11 @@ interface Totals<Row> {
   figures: readonly Figure<Row>[];
 }
 
-const CHARACTER_MM = 1.8;
+// A bold digit, with enough over for a minus sign and clear space.
+const CHARACTER_MM = 2;
 export const GAP_MM = 2.5;
-const NARROWEST_FIGURE = 9;
-const ROOM_FOR_FIGURES_MM = 110;
+const NARROWEST_FIGURE = 8;
+const ROOM_FOR_TOTALS_MM = 126;
 
 export function moneyFigures<Row>(
   amounts: Amount<Row>[],
@@ -44,14 +45,18 @@ interface FigureColumns {
   widthMm: number;
 }
 
-/** Sized once for all the rows, so that every month's table lines up. */
-export function figureColumns<Row>(figures: readonly Figure<Row>[], rows: readonly Row[]): FigureColumns {
+/** Wide enough for any group's total, so that the groups' tables line up. */
+export function figureColumns<Row>(
+  figures: readonly Figure<Row>[],
+  groups: readonly (readonly Row[])[],
+  roomMm: number,
+): FigureColumns {
   const widths = figures.map(({ amount, format }) => {
-    const widest = format(-sumOf(rows, (row) => Math.abs(amount(row))));
-    return Math.max(NARROWEST_FIGURE, widest.length - 1) * CHARACTER_MM + GAP_MM;
+    const largest = Math.max(0, ...groups.map((rows) => sumOf(rows, (row) => Math.abs(amount(row)))));
+    return Math.max(NARROWEST_FIGURE, format(largest).length) * CHARACTER_MM + GAP_MM;
   });
   const wanted = sumOf(widths, (width) => width);
-  const scale = Math.min(1, ROOM_FOR_FIGURES_MM / wanted);
+  const scale = Math.min(1, roomMm / wanted);
   return {
     headings: html`${figures.map(({ heading }) => html`<th class="figure">${heading}</th>`)}`,
     widthMm: wanted * scale,
@@ -66,7 +71,7 @@ export function figureCells<Row>(figures: readonly Figure<Row>[], rows: readonly
 
 export function totalsTable<Row>({ title, heading, counting, groups, figures }: Totals<Row>): Html {
   const everyRow = groups.flatMap(([, rows]) => rows);
-  const { headings, typeSize, columns } = figureColumns(figures, everyRow);
+  const { headings, typeSize, columns } = figureColumns(figures, [everyRow], ROOM_FOR_TOTALS_MM);
   const cells = (label: string, rows: readonly Row[]): Html =>
     html`<td>${asTyped(label)}</td>
       <td class="figure">${formatNumber(rows.length)}</td>
