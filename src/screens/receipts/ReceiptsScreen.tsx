@@ -1,6 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { SectionHeading } from '@/components/Card';
@@ -21,6 +22,9 @@ import { ReceiptFilters } from './ReceiptFilters';
 import { NO_RECEIPTS, receiptRow } from './receiptRow';
 import { useReceiptActions } from './useReceiptActions';
 
+// Any narrower, and an icon would push a button's words on to two lines.
+const WIDTH_FOR_ICONS = 375;
+
 const monthOfRow = ({ date }: ListedReceipt): Month => monthOf(date);
 
 export function ReceiptsScreen({ navigation }: TabProps<'Receipts'>): ReactElement {
@@ -28,6 +32,7 @@ export function ReceiptsScreen({ navigation }: TabProps<'Receipts'>): ReactEleme
   const receipts = useReceiptsInfiniteQuery(filter);
   const money = useMoney();
   const actionsFor = useReceiptActions();
+  const roomForIcons = useWindowDimensions().width >= WIDTH_FOR_ICONS;
   const change = (changes: Partial<ReceiptFilter>): void => setFilter((now) => ({ ...now, ...changes }));
 
   const filtered = filter.search !== '' || filter.category !== undefined || filter.jobId !== undefined;
@@ -47,12 +52,12 @@ export function ReceiptsScreen({ navigation }: TabProps<'Receipts'>): ReactEleme
         <Pair>
           <Button
             look="tinted"
-            icon={Plus}
+            icon={roomForIcons ? Plus : undefined}
             label="Add expense"
             onPress={() => navigation.navigate('ReceiptForm', forJob)}
           />
           <Button
-            icon={Camera}
+            icon={roomForIcons ? Camera : undefined}
             label="Scan receipt"
             onPress={() => navigation.navigate('ReceiptCapture', forJob)}
           />
