@@ -4,7 +4,10 @@ import { monthOf } from '@/domain/common/days';
 import { sumOf } from '@/domain/common/money';
 import { spentOn } from '@/domain/receipts/rules';
 import { CATEGORIES, type ReceiptFilter } from '@/domain/receipts/types';
+import { makeBackup } from '@/features/backup/backUp';
+import { changeCurrency } from '@/features/backup/changeCurrency';
 import { deleteReceipt, saveReceipt } from '@/features/receipts/actions';
+import { restoreFrom, unwatched } from '@testing/backup';
 import { addReceipt, receiptDetails } from '@testing/receipts';
 import { addJob, servicesFor, type TestServices } from '@testing/services';
 
@@ -93,4 +96,21 @@ it('agrees with a plain scan on rows, pages and month totals, after any saves, e
     }),
     { numRuns: 40 },
   );
+});
+
+it('still searches and totals after a restore and a change of currency', async () => {
+  const old = await servicesFor();
+  const gap = await addReceipt(old, { photoText: 'timber' });
+  await addReceipt(old, { supplier: 'Jewson', totalMinor: 500, photoText: 'cement' });
+  await addReceipt(old, { supplier: 'Wickes', totalMinor: 800, isRefund: true });
+  await deleteReceipt(old, gap);
+
+  const services = await servicesFor();
+  await restoreFrom(services, old.files.onDisk(await makeBackup(old, unwatched)));
+  await changeCurrency(services, 'JPY');
+  await addReceipt(services, { totalMinor: 1 });
+  expect(await list(services, { search: 'cement' })).toMatchObject([
+    { supplier: 'Jewson', monthTotalMinor: 5 },
+  ]);
+  expect(await list(services, { search: '' }, 0, 1)).toMatchObject([{ monthTotalMinor: -2 }]);
 });

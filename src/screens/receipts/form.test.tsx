@@ -1,0 +1,237 @@
+import { waitFor } from '@testing-library/react-native';
+import { eq } from 'drizzle-orm';
+
+import { jobs } from '@/data/jobs/tables';
+import { pictureHolding } from '@testing/device/photos';
+import { doubleTap, launch, pickDay, relaunch, see, seeNo, seeValue, tap, type } from '@testing/phone';
+import { addReceipt, photosIn, savedReceipts, TILL_RECEIPT } from '@testing/receipts';
+import { addJob, servicesFor, type TestServices } from '@testing/services';
+
+async function scan(services: TestServices, text: string | Promise<string> = TILL_RECEIPT) {
+  services.photos.next = [pictureHolding('the photo')];
+  services.recogniser.text = text;
+  await launch(services);
+  await tap('Scan receipt');
+  await tap('Take photo');
+}
+
+function slowly() {
+  let finish = (_text: string) => {};
+  const text = new Promise<string>((resolve) => (finish = resolve));
+  return { text, finish };
+}
+
+async function save(toast = 'Receipt saved') {
+  await tap('Save');
+  await see(toast);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('opens while the photo is being read, and fills only what was left alone', async () => {
+  const services = await servicesFor();
+  const { text, finish } = slowly();
+  await scan(services, text);
+  await see('Reading…');
+  await type('Total', '40');
+  await tap('Tools');
+  finish(TILL_RECEIPT);
+  await seeValue('Supplier', 'Jewson');
+  await save();
+  expect(await savedReceipts(services)).toMatchObject([
+    { totalMinor: 4000, taxMinor: 0, category: 'tools', date: '2027-01-04' },
+  ]);
+});
+
+it('can be saved before reading ends, and is then found by its text', async () => {
+  const services = await servicesFor();
+  const { text, finish } = slowly();
+  await scan(services, text);
+  await type('Total', '40');
+  await pickDay('Date', '2027-01-02');
+  await save();
+  finish(TILL_RECEIPT);
+  await tap('Receipts');
+  await type('Search receipts', 'cement');
+  await see('Materials, 2 Jan 2027, £40.00');
+  expect(await savedReceipts(services)).toMatchObject([{ supplier: '', ocrText: TILL_RECEIPT }]);
+});
+
+it.each(['finds nothing', 'fails'])(
+  'leaves the fields blank, the date too, when recognition %s',
+  async (how) => {
+    const services = await servicesFor();
+    if (how === 'fails')
+      jest.spyOn(services.recogniser, 'recognise').mockRejectedValue(new Error('No model'));
+    await scan(services, '');
+    await see('Nothing could be read');
+    await tap('Save');
+    await see('Choose a date.');
+    await type('Total', '12');
+    await type('VAT', '13');
+    await tap('Use today');
+    await tap('Save');
+    await see('This is part of the total, so it cannot be more than the total.');
+    await type('VAT', '2');
+    await save();
+    expect(await savedReceipts(services)).toMatchObject([
+      { date: '2027-01-06', totalMinor: 1200, taxMinor: 200, ocrText: null },
+    ]);
+    expect(await photosIn(services)).toEqual(['the photo']);
+  },
+);
+
+it("replaces one photo's reading with the next one's", async () => {
+  const services = await servicesFor();
+  await scan(services);
+  await seeValue('VAT', '7.08');
+  services.photos.next = [pictureHolding('retaken')];
+  services.recogniser.text = 'REFUND\nTOTAL -9.99';
+  await tap('Replace photo');
+  await tap('Take photo');
+  await seeValue('Total', '9.99');
+  await tap('Use today');
+  await save();
+  expect(await savedReceipts(services)).toMatchObject([{ supplier: '', taxMinor: 0, isRefund: true }]);
+  expect(await photosIn(services)).toEqual(['retaken']);
+});
+
+it('suggests the category last used for the supplier and the last job, and asks before a repeat', async () => {
+  const services = await servicesFor();
+  const same = {
+    supplier: 'JEWSON',
+    date: '2027-01-04',
+    category: 'tools',
+    jobId: await addJob(services),
+  } as const;
+  await addReceipt(services, same);
+  await scan(services);
+  await see('Check the details');
+  await see('Job: Kitchen extension');
+  await tap('Save');
+  await see('You have already saved £42.50 from Jewson on 4 Jan 2027.');
+  await tap('Cancel');
+  await doubleTap('Save');
+  await tap('Save anyway');
+  await see('Receipt saved');
+  expect(await savedReceipts(services)).toMatchObject([same, { ...same, supplier: 'Jewson' }]);
+});
+
+it.each(['deleted', 'archived'])('does not suggest a last job that has been %s', async (fate) => {
+  const services = await servicesFor();
+  const jobId = await addJob(services);
+  await addReceipt(services, { jobId });
+  if (fate === 'deleted') await services.db.delete(jobs);
+  else await services.db.update(jobs).set({ status: 'archived' }).where(eq(jobs.id, jobId));
+  await scan(services);
+  await see('Check the details');
+  await save();
+  expect((await savedReceipts(services))[1]?.jobId).toBeNull();
+});
+
+it('goes through several photos in turn, with skipping, and asks before leaving part-way', async () => {
+  const services = await servicesFor();
+  await addJob(services);
+  services.photos.next = ['1', '2', '3', '4', '5'].map(pictureHolding);
+  await launch(services);
+  await tap('Scan receipt');
+  await tap('Choose from library');
+  await see('1 of 5');
+  await seeValue('Total', '42.50');
+  await tap('Job: No job');
+  await tap(/^Kitchen extension/);
+  await see('Job: Kitchen extension');
+  await tap('Save');
+  await see('2 of 5');
+  await tap('Skip');
+  await see('3 of 5');
+  await see('Job: Kitchen extension');
+  await type('Supplier', 'Typed');
+  await tap('Skip');
+  await tap('Stay');
+  await seeValue('Total', '42.50');
+  await tap('Save');
+  await see('4 of 5');
+  await tap('Back');
+  await see('This photo and 1 more will not be saved.');
+  await tap('Leave');
+  await see('Scan receipt');
+  expect(await photosIn(services)).toEqual(['1', '3']);
+});
+
+it('says when a file is not a picture, and saves without it only if told to', async () => {
+  const services = await servicesFor();
+  jest.spyOn(services.photos, 'prepareReceipt').mockRejectedValue(new Error('Cannot decode'));
+  await scan(services);
+  await see('Could not open this');
+  await type('Total', '5');
+  await tap('Use today');
+  await tap('Save');
+  await see('Save without this photo?');
+  await tap('Save anyway');
+  await see('Expense saved');
+  expect(await savedReceipts(services)).toMatchObject([{ imageUri: null }]);
+});
+
+it.each(['preparing', 'the file', 'the database'])(
+  'keeps the form when the phone is full at %s, and Save tries again',
+  async (where) => {
+    const services = await servicesFor();
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const full = new Error('No space left on device');
+    if (where === 'preparing')
+      jest.spyOn(services.photos, 'prepareReceipt').mockRejectedValueOnce(full).mockRejectedValueOnce(full);
+    if (where === 'the file') jest.spyOn(services.files, 'keep').mockRejectedValueOnce(full);
+    await scan(services, 'cement '.repeat(3_000));
+    await type('Total', '5');
+    await tap('Use today');
+    if (where === 'the database') await services.connection.exec('PRAGMA max_page_count = 1');
+    await tap('Save');
+    if (where === 'preparing') await tap('Cancel');
+    await see(/phone (is|may be) full/);
+    expect([await savedReceipts(services), await photosIn(services)]).toEqual([[], []]);
+
+    await services.connection.exec('PRAGMA max_page_count = 100000');
+    await save();
+    expect(await savedReceipts(services)).toMatchObject([{ totalMinor: 500 }]);
+    expect(await photosIn(services)).toEqual(['the photo']);
+  },
+);
+
+it('opens the form again, as it was typed, after Android kills the app behind the camera', async () => {
+  const services = await servicesFor();
+  const jobId = await addJob(services);
+  const take = jest.spyOn(services.photos, 'take').mockReturnValue(new Promise(() => {}));
+  await launch(services);
+  await tap('Jobs');
+  await tap(/^Kitchen extension/);
+  await tap('Add expense');
+  await type('Supplier', 'Skip hire');
+  await tap('Add a photo');
+  await tap('Take photo');
+  await waitFor(() => expect(take).toHaveBeenCalled());
+
+  services.photos.pending = [pictureHolding('the photo')];
+  await relaunch(services);
+  await seeValue('Total', '42.50');
+  await save();
+  expect(await savedReceipts(services)).toMatchObject([{ supplier: 'Skip hire', jobId }]);
+  expect(await services.settings.get('pendingCapture')).toBeNull();
+});
+
+it('offers the library and typing when the camera is refused at the question', async () => {
+  const services = await servicesFor();
+  jest.spyOn(services.photos, 'take').mockResolvedValue({ denied: true, uris: [] });
+  await scan(services);
+  await see(/^The camera is turned off/);
+  await see('Choose from library');
+  await see('Type it in');
+});
+
+it('calls the tax "Tax" outside GBP', async () => {
+  const services = await servicesFor({ currency: 'EUR' });
+  await scan(services, 'SUMME 42,50');
+  await seeValue('Total', '42.50');
+  await see('Tax');
+  await seeNo(/VAT/);
+});
