@@ -10,15 +10,7 @@ import {
 } from './loaders';
 import { loadCostsToPull } from './pull';
 
-export const {
-  useCostedJobsInfiniteQuery,
-  useJobOverviewQuery,
-  useJobRowsInfiniteQuery,
-  useLastRateQuery,
-  useLabourQuery,
-  useMaterialQuery,
-  useCostsToPullQuery,
-} = api.injectEndpoints({
+export const costingApi = api.injectEndpoints({
   endpoints: (build) => ({
     costedJobs: build.infiniteQuery(paging(listCostedJobs)),
     jobOverview: build.query(reading(loadJobOverview)),
@@ -29,3 +21,13 @@ export const {
     costsToPull: build.query(reading(loadCostsToPull)),
   }),
 });
+
+export const {
+  useCostedJobsInfiniteQuery,
+  useJobOverviewQuery,
+  useJobRowsInfiniteQuery,
+  useLastRateQuery,
+  useLabourQuery,
+  useMaterialQuery,
+  useCostsToPullQuery,
+} = costingApi;

@@ -1,20 +1,136 @@
-import { launch, see, tap } from '@testing/phone';
-import { addLabour, addMaterial } from '@testing/costing';
-import { addInvoice } from '@testing/documents';
+import { addLabour, addMaterial, addWorkedExample, figuresFor } from '@testing/costing';
+import { addAcceptedQuote, addDraft, lump } from '@testing/documents';
+import { doubleTap, launch, see, seeNo, seeValue, tap, type } from '@testing/phone';
 import { addReceipt } from '@testing/receipts';
-import { addTrip } from '@testing/trips';
-import { addJob, servicesFor } from '@testing/services';
+import { addJob, servicesFor, VAT_REGISTERED, type TestServices } from '@testing/services';
 
-it('opens a job with something in every section', async () => {
+async function openJob(services: TestServices) {
+  await launch(services);
+  await tap('Jobs');
+  await tap(/^Kitchen extension, /);
+}
+
+it('shows the worked example on the list and the job, and the sum behind the margin', async () => {
+  const services = await servicesFor({ ...VAT_REGISTERED, cisEnabled: true });
+  await addWorkedExample(services);
+  await launch(services);
+  await tap('Jobs');
+  await tap(/^Kitchen extension, Example Client\s60\.9% margin, £3,045\.00, Active$/);
+  await see('Margin %: 60.9%');
+  await see('Costs: £2,135.00');
+  await see('VAT to claim back: £180.00');
+  await see('Left to bill: £5,000.00');
+  await tap('Margin: £3,045.00');
+  await see('Less costs: −£2,135.00');
+  await see(/£3,045.00 ÷ £5,000.00 is 60.9%/);
+});
+
+it('refuses bad hours and amounts beside their fields, then saves once, edits, deletes and undoes', async () => {
+  const services = await servicesFor();
+  const jobId = await addJob(services);
+  await openJob(services);
+  await see('Margin %: —');
+  await tap('Add labour');
+  await type('Hours', '0');
+  await type('Cost per hour', '-25');
+  await tap('Save labour');
+  await see('Enter more than 0.');
+  await see('This cannot be negative.');
+  await type('Hours', '7,5');
+  await type('Cost per hour', '£20');
+  await see('Cost: £150.00');
+  await doubleTap('Save labour');
+  await see('Margin: −£150.00');
+  await see('Loss');
+
+  await tap(/^Labour, 6 Jan 2027 · 7.5 h/);
+  await type('Hours', '8');
+  await tap('Save labour');
+  await tap('Options for Labour, 6 Jan 2027');
+  await tap('Delete');
+  await see('Costs: £0.00');
+  await doubleTap('Undo');
+  await see('Costs: £160.00');
+  expect((await figuresFor(services, jobId)).sections.labour.count).toBe(1);
+
+  await tap('Add to job');
+  await tap('Add labour');
+  await seeValue('Cost per hour', '20.00');
+});
+
+it('links a material to its receipt, which fills in its cost', async () => {
+  const services = await servicesFor();
+  await addReceipt(services, { jobId: await addJob(services) });
+  await openJob(services);
+  await tap('Add material');
+  await type('Quantity', '-1');
+  await tap('Save material');
+  await see('Say what the material is.');
+  await see('This cannot be negative.');
+  await type('Description', 'Cement');
+  await type('Quantity', '1');
+  await tap('Receipt: No receipt');
+  await tap(/^Example Merchant/);
+  await seeValue('Cost each', '42.50');
+  await see('The cost counts once, through that receipt.');
+  await tap('Save material');
+  await see(/^Cement, .*On a receipt$/);
+  await see('Costs: £42.50');
+});
+
+it('repeats yesterday in one tap, against the agreed price, and lists every row', async () => {
+  const services = await servicesFor();
+  const jobId = await addJob(services);
+  await addAcceptedQuote(services, { jobId, lines: [lump(200000)] });
+  for (const day of [2, 3, 4, 5]) await addLabour(services, jobId, { date: `2027-01-0${day}` });
+  await openJob(services);
+  await doubleTap('Repeat yesterday · £200.00');
+  await see('Margin on agreed price: £1,000.00');
+  await seeNo(/^Repeat yesterday/);
+  await seeNo(/^Bricklaying, 2 Jan/);
+  await tap('See all 5 in Labour');
+  await see(/^Bricklaying, 2 Jan/);
+});
+
+it('adds the ticked costs to a draft at a mark-up', async () => {
   const services = await servicesFor();
   const jobId = await addJob(services);
   await addLabour(services, jobId);
-  await addMaterial(services, jobId, { receiptId: await addReceipt(services, { jobId }) });
-  await addTrip(services, { jobId });
-  await addInvoice(services, { jobId });
-  await launch(services);
-  await tap('Jobs');
-  await tap(/^Kitchen extension/);
-  await see('Costs: £248.00');
-  await see('Margin: £252.00');
+  await addMaterial(services, jobId);
+  await addDraft(services, 'invoice', { jobId, lines: [lump(100)] });
+  await openJob(services);
+  await tap(/^Draft invoice/);
+  await tap('Add job costs');
+  await type('Mark-up', '2000');
+  await tap('Add to invoice');
+  await see('Enter between 0 and 1000%.');
+  await type('Mark-up', '150');
+  await see('2 lines: £800.00');
+  await tap(/^Timber, /);
+  await see('1 line: £500.00');
+  await doubleTap('Add to invoice');
+  await see(/£501\.00/);
+
+  await tap('Add job costs');
+  await seeValue('Mark-up', '150');
+  await see('1 line: £300.00');
+});
+
+it('changes a job’s status, filters by it, and deletes the job', async () => {
+  const services = await servicesFor();
+  await addJob(services);
+  await addJob(services, { name: 'Porch' });
+  await openJob(services);
+  await tap('Status: Lead');
+  await tap('Complete');
+  await see('Status: Complete');
+  await tap('Back');
+  await tap('Complete');
+  await seeNo('Porch');
+  await tap(/^Kitchen extension, /);
+  await tap('Job options');
+  await tap('Delete');
+  await see('Delete Kitchen extension?');
+  await tap('Delete');
+  await see('Nothing matches');
 });

@@ -1,0 +1,221 @@
+import { convertQuote, correctDocument, duplicateDocument } from '@/features/documents/copies';
+import { createDraft } from '@/features/documents/drafts';
+import { answerQuote, issueDocument, voidDocument } from '@/features/documents/issuing';
+import { addLines, removeLine } from '@/features/documents/lines';
+import { loadDocument } from '@/features/documents/view';
+import { addLabour, addMaterial } from '@testing/costing';
+import { addDraft, lump } from '@testing/documents';
+import { addReceipt } from '@testing/receipts';
+import { addJob, servicesFor, VAT_REGISTERED } from '@testing/services';
+
+import { deleteLabour, restoreLabour, saveLabour } from './entries';
+import { loadLabour } from './loaders';
+import { firstChoice, loadCostsToPull, pullCosts } from './pull';
+
+const HALF = { kind: 'percent', percent: '50' } as const;
+
+/** A job with £200 of labour. */
+async function jobWithLabour(business = {}) {
+  const services = await servicesFor(business);
+  const jobId = await addJob(services);
+  const rowId = await addLabour(services, jobId);
+  const offer = async (draftId?: string) =>
+    loadCostsToPull(services, draftId ?? (await createDraft(services, jobId, 'invoice')));
+  async function pulled(type: 'quote' | 'invoice' = 'invoice', ids = [rowId], markUp = '0') {
+    const id = await createDraft(services, jobId, type);
+    await pullCosts(services, id, ids, markUp);
+    return id;
+  }
+  return {
+    services,
+    jobId,
+    rowId,
+    offer,
+    pulled,
+    offered: async (draftId?: string) => (await offer(draftId)).costs.map(({ id }) => id),
+    issue: (id: string) => issueDocument(services, id),
+    linesOf: async (id: string) => (await loadDocument(services, id)).lines,
+    /** The labour, and £800 of other work. */
+    async acceptedQuote() {
+      const id = await pulled('quote');
+      await addLines(services, id, [lump(80000)]);
+      await issueDocument(services, id);
+      await answerQuote(services, id, 'accepted');
+      return id;
+    },
+  };
+}
+
+it('offers chargeable labour and materials, marks them up, and remembers the mark-up', async () => {
+  const { services, jobId, rowId, offer, offered, pulled, linesOf } = await jobWithLabour();
+  await addLabour(services, jobId, { chargeable: false });
+  await addLabour(services, await addJob(services));
+  const screws = await addMaterial(services, jobId, { description: 'Screws', qty: '5000', unitCostMinor: 3 });
+  expect(await offered()).toEqual([rowId, screws]);
+  expect((await offer()).markUp).toBe('0');
+
+  expect(await linesOf(await pulled('invoice', [screws, rowId], '10'))).toMatchObject([
+    { description: 'Bricklaying, 6 Jan 2027', qty: '8', unit: 'hour', unitPriceMinor: 2750, kind: 'labour' },
+    { description: 'Screws (5,000)', qty: '1', unit: 'lot', amountMinor: 16500, kind: 'material' },
+  ]);
+  expect((await offer()).markUp).toBe('10');
+  await services.settings.set('markUp', 'not a number');
+  expect((await offer()).markUp).toBe('0');
+});
+
+it.each([
+  [
+    'takes each material’s share of its receipt’s VAT off when VAT registered',
+    VAT_REGISTERED,
+    [60000, 40000, 12000],
+  ],
+  ['leaves VAT in when not registered', {}, [72000, 48000, 12000]],
+])('%s', async (_name, business, amounts) => {
+  const { services, jobId, pulled, linesOf } = await jobWithLabour(business);
+  const receiptId = await addReceipt(services, { jobId, totalMinor: 120000, taxMinor: 20000 });
+  const ids = [
+    await addMaterial(services, jobId, { receiptId, unitCostMinor: 72000 }),
+    await addMaterial(services, jobId, { receiptId, qty: '4', unitCostMinor: 12000 }),
+    await addMaterial(services, jobId),
+  ];
+  expect((await linesOf(await pulled('invoice', ids))).map((line) => line.amountMinor)).toEqual(amounts);
+});
+
+it('adds a row to one draft once', async () => {
+  const { services, rowId, offered, pulled, linesOf } = await jobWithLabour();
+  const id = await pulled('invoice', [rowId, rowId]);
+  await pullCosts(services, id, [rowId], '0');
+  expect(await linesOf(id)).toHaveLength(1);
+  expect(await offered(id)).toEqual([]);
+});
+
+it('lets only the first of two drafts bill a row, until that invoice is void', async () => {
+  const { services, rowId, offer, offered, pulled, issue } = await jobWithLabour();
+  const first = await pulled();
+  expect((await offer()).costs).toMatchObject([{ alsoOn: { type: 'invoice', number: null } }]);
+  expect(firstChoice(await offer())).toEqual([]);
+  const second = await pulled();
+
+  await issue(first);
+  expect(await offered()).toEqual([]);
+  await expect(issue(second)).rejects.toThrow('“Bricklaying, 6 Jan 2027” is already billed on INV-0001.');
+
+  await voidDocument(services, first);
+  expect(await offered()).toEqual([rowId]);
+  expect(await issue(second)).toBe('INV-0002');
+});
+
+it.each([
+  ['a whole invoice', undefined],
+  ['a stage', HALF],
+])('follows a quote into %s', async (_name, stage) => {
+  const { services, rowId, offered, pulled, issue, acceptedQuote } = await jobWithLabour();
+  const invoiceId = await convertQuote(services, await acceptedQuote(), stage);
+  expect(await offered()).toEqual([rowId]);
+  const rival = await pulled();
+
+  await issue(invoiceId);
+  expect(await offered()).toEqual([]);
+  await expect(issue(rival)).rejects.toThrow('already billed on INV-0001');
+  await voidDocument(services, invoiceId);
+  expect(await offered()).toEqual([rowId]);
+});
+
+it('bills all of a quote in stages, and corrects them', async () => {
+  const { services, issue, acceptedQuote } = await jobWithLabour();
+  const quoteId = await acceptedQuote();
+  await issue(await convertQuote(services, quoteId, HALF));
+  const rest = await convertQuote(services, quoteId);
+  await issue(rest);
+  expect(await issue(await correctDocument(services, rest))).toBe('INV-0003');
+});
+
+it('keeps stages out of the part of a quote that was billed by itself', async () => {
+  const { services, pulled, issue, acceptedQuote } = await jobWithLabour();
+  const quoteId = await acceptedQuote();
+  await issue(await pulled());
+  await issue(await convertQuote(services, quoteId, HALF));
+  await expect(issue(await convertQuote(services, quoteId))).rejects.toThrow(
+    'already billed on INV-0001. That leaves £300.00 of the quote to bill.',
+  );
+});
+
+it('converts a quote once the line that was billed by itself is taken off', async () => {
+  const { services, pulled, issue, linesOf, acceptedQuote } = await jobWithLabour();
+  const quoteId = await acceptedQuote();
+  const byItself = await pulled();
+  await issue(byItself);
+  const whole = await convertQuote(services, quoteId);
+  await expect(issue(whole)).rejects.toThrow('Take that line off');
+  await removeLine(services, whole, (await linesOf(whole))[0]!.id);
+  await issue(whole);
+  expect(await issue(await correctDocument(services, byItself))).toBe('INV-0003');
+});
+
+it('gives a row that is on two quotes to the first that is invoiced', async () => {
+  const { services, issue, acceptedQuote } = await jobWithLabour();
+  const [first, second] = [await acceptedQuote(), await acceptedQuote()];
+  await issue(await convertQuote(services, first, HALF));
+  await issue(await convertQuote(services, second, HALF));
+  await expect(issue(await convertQuote(services, second))).rejects.toThrow('leaves £300.00');
+  expect(await issue(await convertQuote(services, first))).toBe('INV-0003');
+});
+
+it('follows Correct, and frees a row that the correction drops', async () => {
+  const { services, rowId, offered, pulled, issue, linesOf } = await jobWithLabour();
+  const original = await pulled();
+  await issue(original);
+  const second = await correctDocument(services, original);
+  await issue(second);
+  expect((await loadLabour(services, rowId)).billedOn).toBe('INV-0002');
+
+  const third = await correctDocument(services, second);
+  await removeLine(services, third, (await linesOf(third))[0]!.id);
+  expect(await offered(third)).toEqual([rowId]);
+  expect(await offered()).toEqual([]);
+  await addLines(services, third, [lump(100)]);
+  await issue(third);
+  expect(await offered()).toEqual([rowId]);
+});
+
+it('does not follow Duplicate', async () => {
+  const { services, pulled, issue } = await jobWithLabour();
+  const original = await pulled();
+  await issue(original);
+  expect(await issue(await duplicateDocument(services, original))).toBe('INV-0002');
+});
+
+it('leaves the invoice alone when a billed row is edited or deleted, and undo links it again', async () => {
+  const { services, rowId, offered, pulled, issue, linesOf } = await jobWithLabour();
+  const invoiceId = await pulled();
+  await issue(invoiceId);
+  const lines = await linesOf(invoiceId);
+
+  await saveLabour(services, rowId, { ...(await loadLabour(services, rowId)), hours: '9' });
+  const deleted = await deleteLabour(services, rowId);
+  expect(await linesOf(invoiceId)).toEqual([{ ...lines[0], labourEntryId: null }]);
+  await restoreLabour(services, deleted);
+  expect(await linesOf(invoiceId)).toEqual(lines);
+  expect(await offered()).toEqual([]);
+});
+
+it('stops at 500 lines, and adds nothing when refused', async () => {
+  const { services, jobId, rowId, offer, linesOf } = await jobWithLabour();
+  const other = await addLabour(services, jobId);
+  const id = await addDraft(services, 'invoice', {
+    jobId,
+    lines: Array.from({ length: 499 }, () => lump(1)),
+  });
+  expect(firstChoice(await offer(id))).toEqual([rowId]);
+  await expect(pullCosts(services, id, [rowId, other], '5')).rejects.toThrow('up to 500 lines');
+  await expect(pullCosts(services, id, [], '5')).rejects.toThrow('Tick the labour');
+  expect(await linesOf(id)).toHaveLength(499);
+  expect((await offer(id)).markUp).toBe('0');
+});
+
+it('refuses a document that has been sent', async () => {
+  const { services, rowId, pulled, issue } = await jobWithLabour();
+  const id = await pulled('quote');
+  await issue(id);
+  await expect(pullCosts(services, id, [rowId], '0')).rejects.toThrow('has been sent');
+});
