@@ -1,0 +1,233 @@
+import type { App } from './support/App';
+import { issue, recordPayment } from './support/documentSteps';
+import { expect, test } from './support/fixture';
+import { createJob, setUpBusiness } from './support/steps';
+
+async function fillIn(app: App, save: string, fields: Record<string, string>) {
+  for (const [label, text] of Object.entries(fields)) await app.type(label, text);
+  await app.tap(save);
+  await app.seeNo(save);
+}
+
+async function add(
+  app: App,
+  what: 'labour' | 'material' | 'expense' | 'trip',
+  fields: Record<string, string>,
+) {
+  await app.tap(`Add ${what}`);
+  await fillIn(app, what === 'expense' ? 'Save' : `Save ${what}`, fields);
+}
+
+async function openJob(app: App, today?: string) {
+  await app.open(today);
+  await app.tap('Jobs');
+  await app.tap(/^Kitchen extension, /);
+}
+
+test('the worked example, entered and read on the screens', async ({ app }) => {
+  test.slow();
+  await setUpBusiness(app, { vat: true, cis: true });
+  await createJob(app);
+  await app.see('Margin %: —');
+  await app.inspect('job-new');
+
+  const lines = [
+    { price: '6000' },
+    { description: 'Bricks and blocks', price: '4000', kind: 'Material' as const },
+  ];
+  await issue(app, 'quote', lines, { cis: 'Yes' });
+  await app.tap('Mark accepted');
+  await app.see('Convert to invoice');
+  await app.tap('Back');
+
+  await app.tap('Add to job');
+  await app.inspect('job-add-menu');
+  await add(app, 'labour', { Hours: '40', 'Cost per hour': '25', Description: 'Bricklaying' });
+  await add(app, 'expense', { Supplier: 'Leeds Timber', Total: '1,200', VAT: '200' });
+  await app.tap('Add material');
+  await app.tap('Receipt: No receipt');
+  await app.tap(/^Leeds Timber, /);
+  await expect(app.input('Cost each')).toHaveValue('1200.00');
+  await app.inspect('material-form');
+  await fillIn(app, 'Save material', { Description: 'Roof joists' });
+  await app.tap('Add expense');
+  await app.tap('This is a refund');
+  await fillIn(app, 'Save', { Supplier: 'Leeds Timber', Total: '120', VAT: '20' });
+  await add(app, 'trip', { Distance: '100' });
+  await app.see('Margin on agreed price: £8,045.00');
+  await app.see('Margin % on agreed price: 80.5%');
+
+  await app.tap(/^Q-0001, /);
+  await app.tap('Convert to invoice');
+  await app.tap('Percentage');
+  await fillIn(app, 'Create invoice', { 'Percentage of the quote': '50' });
+  await app.tap('Mark sent');
+  await recordPayment(app, '2000');
+
+  await app.open();
+  await app.tap('Jobs');
+  await app.tap(/^Kitchen extension, Example Client.*60\.9% margin, £3,045\.00, Active$/s);
+  for (const figure of [
+    'Costs: £2,135.00',
+    'VAT to claim back: £180.00',
+    'Invoiced: £5,000.00',
+    'Income: £2,000.00',
+    'Margin: £3,045.00',
+    'Margin %: 60.9%',
+    'Left to bill: £5,000.00',
+  ])
+    await app.see(figure);
+  await app.inspect('job');
+
+  for (const [figure, line] of [
+    ['Margin', 'Plus VAT to claim back: £180.00'],
+    ['Invoiced', 'Plus CIS deducted: £600.00'],
+    ['Costs', 'Receipts and expenses: £1,080.00'],
+    ['Income', 'Less still owed to you: −£3,400.00'],
+  ] as const) {
+    await app.tap(new RegExp(`^${figure}: `));
+    await app.see(line);
+    await app.inspect(`job-${figure.toLowerCase()}`);
+    await app.tap('Close');
+  }
+  await app.control('Add receipt').scrollIntoViewIfNeeded();
+  await app.inspect('job-costs-rows');
+  await app.control('Add invoice').scrollIntoViewIfNeeded();
+  await app.inspect('job-document-rows');
+});
+
+test('a row cannot be billed twice, until its invoice is void', async ({ app }) => {
+  await setUpBusiness(app);
+  await createJob(app);
+  await add(app, 'labour', { Hours: '8', 'Cost per hour': '25', Description: 'Plastering' });
+  await add(app, 'material', { Description: 'Plasterboard', Quantity: '10', 'Cost each': '12' });
+
+  await app.tap('Add invoice');
+  await app.tap('Add job costs');
+  await app.tap(/^Plasterboard, /);
+  await fillIn(app, 'Add to invoice', { 'Mark-up': '10' });
+  await app.see('Total: £220.00');
+  await app.tap('Back');
+
+  await app.tap('Add invoice');
+  await app.tap('Add job costs');
+  await app.see('Also on a draft invoice');
+  await app.see('1 line: £132.00');
+  await app.inspect('pull-costs');
+  await app.tap(/^Plastering, /);
+  await fillIn(app, 'Add to invoice', {});
+  await app.tap('Mark sent');
+  await app.see('Send again');
+  await app.tap('Back');
+
+  await app.tap(/^Draft invoice, /);
+  await app.tap('Mark sent');
+  await app.see(/is already billed on INV-0001/);
+  await app.inspect('billed-twice');
+  await app.tap('Add job costs');
+  await app.see('Nothing to add');
+  await app.inspect('pull-nothing');
+
+  await openJob(app);
+  await app.tap(/^Plastering, .*Billed$/);
+  await app.see(/This is billed on INV-0001/);
+  await app.inspect('labour-form');
+  await app.tap('Back');
+  await app.tap(/^INV-0001, /);
+  await app.tap('More actions');
+  await app.tap('Void');
+  await app.see(/^Void .*\?$/);
+  await app.tap('Void');
+  await app.seeNo(/^Void .*\?$/);
+  await app.tap('Back');
+  await app.tap('Add invoice');
+  await app.tap('Add job costs');
+  await app.tap('Tick none');
+  await app.tap('Tick all');
+  await app.see('2 lines: £352.00');
+});
+
+test('labour is refused when wrong, repeats in a tap, and deletes by a swipe', async ({ app }) => {
+  await setUpBusiness(app, { today: '2027-01-05' });
+  await createJob(app);
+  await app.tap('Add labour');
+  await app.type('Hours', '0');
+  await app.type('Cost per hour', '-25');
+  await app.tap('Save labour');
+  await app.see('Enter more than 0.');
+  await app.see('This cannot be negative.');
+  await app.inspect('labour-refused');
+  await fillIn(app, 'Save labour', { Hours: '8', 'Cost per hour': '25', Description: 'Digging' });
+  for (const Description of ['Mate', 'Clearing up']) await add(app, 'labour', { Hours: '2', Description });
+
+  await openJob(app);
+  await app.see('Loss');
+  await app.inspect('job-loss');
+  await app.tap('Repeat yesterday · £300.00');
+  await app.see('Costs: £600.00');
+  await app.tap('See all 6 in Labour');
+  await app.inspect('job-all-labour');
+
+  const row = (await app.control(/^Digging, 5 Jan/).boundingBox())!;
+  await app.page.mouse.move(row.x + row.width - 10, row.y + 20);
+  await app.page.mouse.down();
+  await app.page.mouse.move(row.x + 20, row.y + 20, { steps: 12 });
+  await app.page.mouse.up();
+  await app.tap('Delete');
+  await app.seeNo(/^Digging, 5 Jan/);
+  await app.tap('Undo');
+  await app.see(/^Digging, 5 Jan/);
+});
+
+test('deleting a job keeps its receipts and trips, and its materials as expenses', async ({ app }) => {
+  await setUpBusiness(app);
+  await createJob(app);
+  await add(app, 'expense', { Supplier: 'Skip hire', Total: '180' });
+  await add(app, 'material', { Description: 'Sand', Quantity: '2', 'Cost each': '45' });
+  await add(app, 'trip', { Distance: '10', To: 'Quarry' });
+  await app.tap('Job options');
+  await app.tap('Delete');
+  await app.see('Delete Kitchen extension?');
+  await app.inspect('job-delete');
+  await app.tap('Delete');
+  await app.see('No jobs yet');
+  await app.inspect('jobs-empty');
+
+  await app.tap('Receipts');
+  await app.see(/^Skip hire, .*£180\.00$/);
+  await app.see(/^Sand, .*£90\.00$/);
+  await app.tap('Mileage');
+  await app.see(/^Quarry, .*£5\.50$/);
+});
+
+test('check 12: a job with a sent invoice cannot be deleted, and archiving is offered', async ({ app }) => {
+  await setUpBusiness(app);
+  await createJob(app, { name: 'Garden wall and steps', client: 'Hill House Lettings', site: '9 Mill Lane' });
+  await add(app, 'labour', { Hours: '16', 'Cost per hour': '25' });
+  await app.tap('Back');
+  await createJob(app);
+  await issue(app, 'invoice', [{ price: '12,500' }]);
+  await app.tap('Back');
+  await app.tap('Job options');
+  await app.tap('Delete');
+  await app.see('This job cannot be deleted');
+  await app.inspect('job-guard');
+  await app.tap('Archive');
+  await app.see('Status: Archived');
+  await app.inspect('job-archived');
+
+  await app.open();
+  await app.tap('Jobs');
+  await app.see(/^Garden wall and steps, .*Loss/s);
+  await app.seeNo('Kitchen extension');
+  await app.tap('Archived');
+  await app.tap('Options for Kitchen extension');
+  await app.tap('Bring back');
+  await app.tap('Current');
+  await app.see('Garden wall and steps');
+  await app.see('Kitchen extension');
+  await app.inspect('jobs');
+  await app.type('Search jobs', 'mill hill');
+  await app.seeNo('Kitchen extension');
+  await app.see('Garden wall and steps');
+});
