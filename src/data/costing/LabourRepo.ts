@@ -2,6 +2,7 @@ import { and, desc, eq, inArray, lt, max, sql } from 'drizzle-orm';
 
 import { firstOf, insertAll, upsert, type Database } from '@/data/common/sql';
 import type { Day, Id, Page } from '@/domain/common/types';
+import type { LabourToBill } from '@/domain/costing/pricing';
 import type { LabourEntry } from '@/domain/costing/types';
 
 import { eachOf } from './fragments';
@@ -26,9 +27,10 @@ export class LabourRepo {
   }
 
   /** Oldest first. */
-  chargeable(jobId: Id): Promise<LabourEntry[]> {
+  chargeable(jobId: Id): Promise<LabourToBill[]> {
+    const { id, date, description, hours, rateMinor } = labour;
     return this.db
-      .select()
+      .select({ id, date, description, hours, rateMinor })
       .from(labour)
       .where(and(eq(labour.jobId, jobId), eq(labour.chargeable, true)))
       .orderBy(labour.date, labour.createdAt);

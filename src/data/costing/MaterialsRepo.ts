@@ -1,23 +1,12 @@
-import { and, desc, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, inArray, isNull, sql } from 'drizzle-orm';
 
 import { firstOf, insertAll, upsert, type Database } from '@/data/common/sql';
 import { receipts } from '@/data/receipts/tables';
 import type { Id, Page } from '@/domain/common/types';
-import type { MaterialEntry, MaterialWithReceipt } from '@/domain/costing/types';
+import type { MaterialToBill } from '@/domain/costing/pricing';
+import type { ListedMaterial, MaterialEntry, SharedReceipt } from '@/domain/costing/types';
 
 import { materialEntries as materials } from './tables';
-
-const WITH_RECEIPT = {
-  ...getTableColumns(materials),
-  receipt: {
-    totalMinor: receipts.totalMinor,
-    taxMinor: receipts.taxMinor,
-    isRefund: receipts.isRefund,
-    jobId: receipts.jobId,
-  },
-  linkedMinor: sql<number>`(select sum(cost_minor) from material_entries where receipt_id = ${receipts.id})`,
-};
-const EVERY_ROW: Page = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
 export class MaterialsRepo {
   constructor(private readonly db: Database) {}
@@ -27,16 +16,44 @@ export class MaterialsRepo {
   }
 
   /** Newest first. */
-  ofJob(jobId: Id, page: Page): Promise<MaterialWithReceipt[]> {
-    return this.withReceipts(jobId, [desc(materials.date), desc(materials.createdAt)], page);
+  ofJob(jobId: Id, { limit, offset }: Page): Promise<ListedMaterial[]> {
+    return this.db
+      .select({ ...getTableColumns(materials), receiptJobId: receipts.jobId })
+      .from(materials)
+      .leftJoin(receipts, eq(receipts.id, materials.receiptId))
+      .where(eq(materials.jobId, jobId))
+      .orderBy(desc(materials.date), desc(materials.createdAt))
+      .limit(limit)
+      .offset(offset);
   }
 
   /** Oldest first. */
-  all(jobId: Id): Promise<MaterialWithReceipt[]> {
-    return this.withReceipts(jobId, [sql`${materials.date}`, sql`${materials.createdAt}`], EVERY_ROW);
+  toBill(jobId: Id): Promise<MaterialToBill[]> {
+    const { id, date, description, qty, unitCostMinor, receiptId } = materials;
+    return this.db
+      .select({ id, date, description, qty, unitCostMinor, receiptId })
+      .from(materials)
+      .where(eq(materials.jobId, jobId))
+      .orderBy(date, materials.createdAt);
+  }
+
+  /** The receipts that the job's materials were bought on, where they show tax. */
+  async taxedReceipts(jobId: Id): Promise<Map<Id, SharedReceipt>> {
+    const { id, totalMinor, taxMinor } = receipts;
+    const linked = this.db
+      .select({ id: materials.receiptId })
+      .from(materials)
+      .where(eq(materials.jobId, jobId));
+    const linkedMinor = sql<number>`(select sum(cost_minor) from ${materials} where receipt_id = ${receipts}.id)`;
+    const rows = await this.db
+      .select({ id, totalMinor, taxMinor, linkedMinor })
+      .from(receipts)
+      .where(and(inArray(id, linked), gt(taxMinor, 0), eq(receipts.isRefund, false)));
+    return new Map(rows.map((receipt) => [receipt.id, receipt]));
   }
 
   withoutReceipt(jobId: Id): Promise<MaterialEntry[]> {
+    // The plus keeps SQLite on the job's index.
     return this.db
       .select()
       .from(materials)
@@ -53,24 +70,5 @@ export class MaterialsRepo {
 
   async remove(id: Id): Promise<void> {
     await this.db.delete(materials).where(eq(materials.id, id));
-  }
-
-  private async withReceipts(
-    jobId: Id,
-    order: SQL[],
-    { limit, offset }: Page,
-  ): Promise<MaterialWithReceipt[]> {
-    const rows = await this.db
-      .select(WITH_RECEIPT)
-      .from(materials)
-      .leftJoin(receipts, eq(receipts.id, materials.receiptId))
-      .where(eq(materials.jobId, jobId))
-      .orderBy(...order)
-      .limit(limit)
-      .offset(offset);
-    return rows.map(({ receipt, linkedMinor, ...entry }) => ({
-      ...entry,
-      receipt: receipt && { ...receipt, linkedMinor },
-    }));
   }
 }

@@ -1,8 +1,8 @@
-import { and, desc, eq, getTableColumns, ne } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 
 import { clients } from '@/data/clients/tables';
-import { firstOf, holdsWords, upsert, type Database } from '@/data/common/sql';
-import { searchable } from '@/domain/common/search';
+import { firstOf, upsert, type Database } from '@/data/common/sql';
+import { searchable, searchWords } from '@/domain/common/search';
 import type { Id, Page } from '@/domain/common/types';
 import type { Job, JobFilter, JobWithClient } from '@/domain/jobs/types';
 
@@ -26,14 +26,18 @@ export class JobsRepo {
 
   /** Newest first. */
   list({ search, status }: JobFilter, { limit, offset }: Page): Promise<JobWithClient[]> {
+    // Each word's clients are found once, so a job that does not match costs one step of the index.
+    const holds = (word: string): SQL => sql`(instr(${jobs.searchText}, ${word}) > 0 or +${jobs.clientId} in
+      (select ${clients.id} from ${clients} where instr(${clients.searchText}, ${word}) > 0))`;
     return this.db
       .select(withClient)
       .from(jobs)
-      .innerJoin(clients, eq(clients.id, jobs.clientId))
+      .crossJoin(clients)
       .where(
         and(
           status === null ? ne(jobs.status, 'archived') : eq(jobs.status, status),
-          holdsWords(search, jobs.searchText, clients.searchText),
+          ...searchWords(search).map(holds),
+          eq(clients.id, jobs.clientId),
         ),
       )
       .orderBy(desc(jobs.createdAt))

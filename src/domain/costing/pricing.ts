@@ -5,7 +5,7 @@ import { Refusal } from '@/domain/common/refusal';
 import type { Day, Decimal, Id, Minor } from '@/domain/common/types';
 
 import { taxBaseOf } from './figures';
-import type { EntryKind, LabourEntry, MaterialWithReceipt } from './types';
+import type { EntryKind, LabourEntry, MaterialEntry, SharedReceipt } from './types';
 
 export const MOST_MARK_UP = 1000;
 
@@ -28,17 +28,24 @@ export interface Price {
   amountMinor: Minor;
 }
 
-export function billableLabour({ id, date, description, hours, rateMinor }: LabourEntry): BillableCost {
+export type LabourToBill = Pick<LabourEntry, 'id' | 'date' | 'description' | 'hours' | 'rateMinor'>;
+export type MaterialToBill = Pick<
+  MaterialEntry,
+  'id' | 'date' | 'description' | 'qty' | 'unitCostMinor' | 'receiptId'
+>;
+
+export function billableLabour({ id, date, description, hours, rateMinor }: LabourToBill): BillableCost {
   return { id, kind: 'labour', date, description, qty: hours, unitCostMinor: rateMinor, includes: null };
 }
 
-/** When tax will be charged, the receipt's own tax comes off, so that tax is not charged on tax. */
-export function billableMaterial(material: MaterialWithReceipt, chargesTax: boolean): BillableCost {
-  const { id, date, description, qty, unitCostMinor, receipt } = material;
-  const includes =
-    chargesTax && receipt !== null && receipt.taxMinor > 0 && !receipt.isRefund
-      ? { taxMinor: receipt.taxMinor, ofMinor: taxBaseOf(receipt) }
-      : null;
+/** `taxed` are the receipts whose tax comes off, so that tax is not charged on tax. */
+export function billableMaterial(
+  material: MaterialToBill,
+  taxed: ReadonlyMap<Id, SharedReceipt> | null,
+): BillableCost {
+  const { id, date, description, qty, unitCostMinor, receiptId } = material;
+  const receipt = receiptId === null ? undefined : taxed?.get(receiptId);
+  const includes = receipt ? { taxMinor: receipt.taxMinor, ofMinor: taxBaseOf(receipt) } : null;
   return { id, kind: 'material', date, description, qty, unitCostMinor, includes };
 }
 

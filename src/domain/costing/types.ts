@@ -39,8 +39,9 @@ export interface SharedReceipt {
   linkedMinor: Minor;
 }
 
-export interface MaterialWithReceipt extends MaterialEntry {
-  receipt: (SharedReceipt & { jobId: Id | null; isRefund: boolean }) | null;
+export interface ListedMaterial extends MaterialEntry {
+  /** The job of its receipt, where the cost is then counted. */
+  receiptJobId: Id | null;
 }
 
 /** A row, with the number of an issued, unvoided invoice that bills it. */

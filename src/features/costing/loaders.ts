@@ -8,7 +8,7 @@ import {
   SECTIONS,
   type LabourEntry,
   type MaterialEntry,
-  type MaterialWithReceipt,
+  type ListedMaterial,
   type SectionName,
   type WithBilling,
 } from '@/domain/costing/types';
@@ -22,7 +22,7 @@ export type CostedJob = JobWithClient & { figures: JobFigures };
 
 interface RowRecords {
   labour: WithBilling<LabourEntry>;
-  materials: WithBilling<MaterialWithReceipt>;
+  materials: WithBilling<ListedMaterial>;
   receipts: ReceiptSummary;
   trips: Trip;
   quotes: DocumentSummary;

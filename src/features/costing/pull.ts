@@ -33,9 +33,8 @@ async function offerFor(repos: Repos, documentId: Id): Promise<Offer> {
   const { document, lines } = await draftOf(repos, documentId);
   const here = new Set(entryIdsOf(lines));
   const labour = (await repos.labour.chargeable(document.jobId)).map(billableLabour);
-  const materials = (await repos.materials.all(document.jobId)).map((material) =>
-    billableMaterial(material, document.vatRegistered),
-  );
+  const taxed = document.vatRegistered ? await repos.materials.taxedReceipts(document.jobId) : null;
+  const materials = (await repos.materials.toBill(document.jobId)).map((row) => billableMaterial(row, taxed));
   const candidates = [...labour, ...materials].filter(({ id }) => !here.has(id));
   const placements = await repos.billing.placementsOf(candidates.map(({ id }) => id));
   const costs = candidates

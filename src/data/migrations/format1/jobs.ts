@@ -11,5 +11,5 @@ CREATE TABLE jobs (
   created_at TEXT NOT NULL
 ) STRICT;
 CREATE INDEX jobs_by_client ON jobs (client_id);
-CREATE INDEX jobs_by_age ON jobs (created_at);
+CREATE INDEX jobs_by_age ON jobs (created_at, status, search_text, client_id);
 `;

@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { Row, type RowProps } from '@/components/list/Row';
-import type { LabourEntry, MaterialWithReceipt, WithBilling } from '@/domain/costing/types';
+import type { LabourEntry, ListedMaterial, WithBilling } from '@/domain/costing/types';
 import { useMoney } from '@/features/business/queries';
 import { dotted, formatDay, formatNumber } from '@/lib/common/format';
 import type { Navigation } from '@/navigation/types';
@@ -21,7 +21,7 @@ interface Props<Entry> {
 
 const BILLED = { label: 'Billed', tone: 'primary' } as const;
 
-function useSharedProps({ entry, grouped }: Props<LabourEntry | MaterialWithReceipt>): RowProps {
+function useSharedProps({ entry, grouped }: Props<LabourEntry | ListedMaterial>): RowProps {
   const money = useMoney();
   return {
     grouped,
@@ -53,13 +53,12 @@ export function LabourRow(props: Props<LabourEntry>): ReactElement {
   );
 }
 
-export function MaterialRow(props: Props<MaterialWithReceipt>): ReactElement {
-  const { id, jobId, date, qty, unitCostMinor, receipt, billedOn } = props.entry;
+export function MaterialRow(props: Props<ListedMaterial>): ReactElement {
+  const { id, jobId, date, qty, unitCostMinor, receiptId, receiptJobId: countedOn, billedOn } = props.entry;
   const navigation = useNavigation<Navigation>();
   const money = useMoney();
   const { deleteMaterial } = useEntryActions();
   const edit = (): void => navigation.navigate('MaterialForm', { jobId, entryId: id });
-  const countedOn = receipt?.jobId ?? null;
   const link = countedOn === null || countedOn === jobId ? 'On a receipt' : 'On another job';
   return (
     <Row
@@ -67,7 +66,7 @@ export function MaterialRow(props: Props<MaterialWithReceipt>): ReactElement {
       icon={BrickWall}
       detail={dotted(formatDay(date), `${formatNumber(qty)} at ${money(unitCostMinor)}`)}
       amountTone={countedOn === null ? undefined : 'quiet'}
-      pill={billedOn !== null ? BILLED : receipt ? { label: link } : undefined}
+      pill={billedOn !== null ? BILLED : receiptId === null ? undefined : { label: link }}
       onPress={edit}
       actions={[
         { label: 'Edit', icon: Pencil, onPress: edit },
