@@ -54,15 +54,13 @@ const TOLERANCE = '0.001';
 
 /** 5,000 screws at 3p would lose a 10% mark-up to the rounding of their unit price, so they become one lot. */
 export function priceOf({ qty, unitCostMinor, includes }: BillableCost, markUp: Decimal): Price {
-  const { taxMinor, ofMinor } = includes ?? { taxMinor: 0, ofMinor: 1 };
-  const priceFor = (units: Decimal): Minor =>
-    roundHalfUp(
-      new Big(unitCostMinor)
-        .times(units)
-        .times(ofMinor - taxMinor)
-        .times(new Big(markUp).plus(100))
-        .div(new Big(ofMinor).times(100)),
+  const markedUp = new Big(markUp).plus(100).times('0.01').times(unitCostMinor);
+  function priceFor(units: Decimal): Minor {
+    const gross = markedUp.times(units);
+    return roundHalfUp(
+      includes ? gross.times(includes.ofMinor - includes.taxMinor).div(includes.ofMinor) : gross,
     );
+  }
   const lotMinor = priceFor(qty);
   const unitPriceMinor = priceFor('1');
   const amountMinor = roundHalfUp(new Big(unitPriceMinor).times(qty));

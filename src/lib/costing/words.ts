@@ -1,7 +1,7 @@
 import { taxLabel } from '@/domain/common/currency';
 import type { Currency, Decimal } from '@/domain/common/types';
 import { leadingMargin, type JobFigures, type SpendingKind } from '@/domain/costing/figures';
-import type { SectionName } from '@/domain/costing/types';
+import type { EntryKind, SectionName } from '@/domain/costing/types';
 import { dotted, formatNumber } from '@/lib/common/format';
 
 export const SECTION_TITLES: Record<SectionName, string> = {
@@ -40,4 +40,9 @@ export function marginInWords(figures: JobFigures): string {
 /** The tax's name inside a sentence. */
 export function taxIn(currency: Currency): string {
   return taxLabel(currency).replace('Tax', 'tax');
+}
+
+/** `8 h at £25.00` or `10 at £12.00`, which a narrow row keeps on one line. */
+export function quantityAt(kind: EntryKind, quantity: Decimal, price: string): string {
+  return `${formatNumber(quantity)}${kind === 'labour' ? ' h' : ''} at ${price}`.replace(/ /g, '\u00a0');
 }

@@ -6,6 +6,7 @@ import { Button, IconButton } from '@/components/Button';
 import { useFeedback } from '@/components/feedback/context';
 import { Column } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
+import { Pair } from '@/components/Pair';
 import { Screen } from '@/components/Screen';
 import { Loaded } from '@/components/states/Loaded';
 import { SECTIONS } from '@/domain/costing/types';
@@ -24,6 +25,7 @@ export function JobScreen({ route, navigation }: RouteProps<'Job'>): ReactElemen
   // The screens under this one may be the job's own documents, which go with it.
   const { menuFor, bringBack } = useJobActions(navigation.popToTop);
   const adders = useAdders(jobId);
+  const [quote] = adders.quotes;
   const addSomething = (): void =>
     showMenu(
       'Add to this job',
@@ -33,7 +35,9 @@ export function JobScreen({ route, navigation }: RouteProps<'Job'>): ReactElemen
   return (
     <Loaded query={useJobOverviewQuery(jobId)} screenTitle="Job">
       {(overview) => {
-        const { job } = overview;
+        const { job, latest } = overview;
+        // A new job's next step is its quote, whose section is a scroll away.
+        const unpriced = job.status === 'lead' && latest.quotes.length + latest.invoices.length === 0;
         return (
           <Screen
             title={job.name}
@@ -44,7 +48,17 @@ export function JobScreen({ route, navigation }: RouteProps<'Job'>): ReactElemen
                 onPress={() => showMenu(job.name, menuFor(job))}
               />
             }
-            footer={<Button icon={Plus} label="Add to job" onPress={addSomething} />}
+            footer={
+              <Pair>
+                <Button
+                  look={unpriced ? 'tinted' : 'filled'}
+                  icon={Plus}
+                  label="Add to job"
+                  onPress={addSomething}
+                />
+                {unpriced && <Button icon={quote.icon} label="Write a quote" onPress={quote.onPress} />}
+              </Pair>
+            }
           >
             <Column>
               <JobHeader job={job} />

@@ -43,7 +43,7 @@ it('refuses bad hours and amounts beside their fields, then saves once, edits, d
   await see('Margin: −£150.00');
   await see('Loss');
 
-  await tap(/^Labour, 6 Jan 2027 · 7.5 h/);
+  await tap(/^Labour, 6 Jan 2027 · 7.5\sh/);
   await type('Hours', '8');
   await tap('Save labour');
   await tap('Options for Labour, 6 Jan 2027');

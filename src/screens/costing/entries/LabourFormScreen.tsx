@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { useFeedback } from '@/components/feedback/context';
 import { DayField } from '@/components/form/DayField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { AmountField, NumberField } from '@/components/form/NumberField';
@@ -58,6 +59,7 @@ interface Props {
 
 function LabourFields({ id, start, billedOn = null }: Props): ReactElement {
   const navigation = useNavigation();
+  const { toast } = useFeedback();
   const { currency } = useBusiness();
   const entryId = useRecordId(id);
   const save = useAction(saveLabour);
@@ -68,6 +70,7 @@ function LabourFields({ id, start, billedOn = null }: Props): ReactElement {
 
   async function finish(details: LabourDetails): Promise<void> {
     await save(entryId, details);
+    toast('Labour saved');
     navigation.goBack();
   }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { useFeedback } from '@/components/feedback/context';
 import { DayField } from '@/components/form/DayField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { AmountField, NumberField } from '@/components/form/NumberField';
@@ -57,6 +58,7 @@ interface Props {
 
 function MaterialFields({ id, start, billedOn = null }: Props): ReactElement {
   const navigation = useNavigation();
+  const { toast } = useFeedback();
   const { currency } = useBusiness();
   const entryId = useRecordId(id);
   const save = useAction(saveMaterial);
@@ -66,6 +68,7 @@ function MaterialFields({ id, start, billedOn = null }: Props): ReactElement {
 
   async function finish(details: MaterialDetails): Promise<void> {
     await save(entryId, details);
+    toast('Material saved');
     navigation.goBack();
   }
 

@@ -9,8 +9,8 @@ import { Text } from '@/components/Text';
 import type { Minor } from '@/domain/common/types';
 import { useBusiness, useMoney } from '@/features/business/queries';
 import type { OfferedCost } from '@/features/costing/pull';
-import { dotted, formatDay, formatNumber } from '@/lib/common/format';
-import { taxIn } from '@/lib/costing/words';
+import { dotted, formatDay } from '@/lib/common/format';
+import { quantityAt, taxIn } from '@/lib/costing/words';
 import { radius, size } from '@/theme/metrics';
 import { themedStyles } from '@/theme/usePalette';
 
@@ -27,9 +27,8 @@ export function CostChoice({ cost, priceMinor, chosen, onToggle }: Props): React
   const styles = useStyles();
   const money = useMoney();
   const { currency } = useBusiness();
-  const count = `${formatNumber(qty)}${kind === 'labour' ? ' h' : ''}`;
   const less = includes === null ? '' : `, less its ${taxIn(currency)}`;
-  const detail = dotted(formatDay(date), `${count} at ${money(unitCostMinor)}${less}`);
+  const detail = dotted(formatDay(date), quantityAt(kind, qty, money(unitCostMinor)) + less);
   const warning = alsoOn && `Also on ${alsoOn.number ?? `a draft ${alsoOn.type}`}`;
   const price = priceMinor === null ? '—' : money(priceMinor);
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import HardHat from 'lucide-react-native/icons/hard-hat';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
@@ -49,7 +49,8 @@ function Chooser({ documentId, loaded }: { documentId: Id; loaded: CostsToPull }
   const [chosen, setChosen] = useState<ReadonlySet<Id>>(() => new Set(firstChoice(offer)));
   const form = useSchemaForm(markUpSchema, { markUp: offer.markUp });
   const reading = readMarkUp(useWatch({ control: form.control, name: 'markUp' }));
-  const markUp = reading.ok ? reading.value : null;
+  // Deferred, so that typing does not wait for a long list to be priced.
+  const markUp = useDeferredValue(reading.ok ? reading.value : null);
   const amounts = useMemo(() => (markUp === null ? null : amountsAt(costs, markUp)), [costs, markUp]);
   const { submit, problem } = useSubmit(form, async (values) => {
     await pull(documentId, [...chosen], values.markUp);

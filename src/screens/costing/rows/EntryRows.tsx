@@ -9,7 +9,8 @@ import type { ReactElement } from 'react';
 import { Row, type RowProps } from '@/components/list/Row';
 import type { LabourEntry, ListedMaterial, WithBilling } from '@/domain/costing/types';
 import { useMoney } from '@/features/business/queries';
-import { dotted, formatDay, formatNumber } from '@/lib/common/format';
+import { dotted, formatDay } from '@/lib/common/format';
+import { quantityAt } from '@/lib/costing/words';
 import type { Navigation } from '@/navigation/types';
 
 import { useEntryActions } from './useEntryActions';
@@ -41,7 +42,7 @@ export function LabourRow(props: Props<LabourEntry>): ReactElement {
     <Row
       {...useSharedProps(props)}
       icon={HardHat}
-      detail={dotted(formatDay(date), `${formatNumber(hours)} h at ${money(rateMinor)}`)}
+      detail={dotted(formatDay(date), quantityAt('labour', hours, money(rateMinor)))}
       pill={billedOn !== null ? BILLED : chargeable ? undefined : { label: 'No charge' }}
       onPress={edit}
       actions={[
@@ -64,7 +65,7 @@ export function MaterialRow(props: Props<ListedMaterial>): ReactElement {
     <Row
       {...useSharedProps(props)}
       icon={BrickWall}
-      detail={dotted(formatDay(date), `${formatNumber(qty)} at ${money(unitCostMinor)}`)}
+      detail={dotted(formatDay(date), qty !== '1' && quantityAt('material', qty, money(unitCostMinor)))}
       amountTone={countedOn === null ? undefined : 'quiet'}
       pill={billedOn !== null ? BILLED : receiptId === null ? undefined : { label: link }}
       onPress={edit}

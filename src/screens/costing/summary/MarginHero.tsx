@@ -22,6 +22,11 @@ export function MarginHero({ figures, onPress }: { figures: JobFigures; onPress:
   const { amountMinor, percent } = leadingMargin(figures);
   const loss = amountMinor < 0;
   const share = formatMarginPercent(percent);
+  const basis = figures.onAgreedPrice
+    ? 'if you spend no more'
+    : percent === null
+      ? 'nothing invoiced yet'
+      : 'of invoiced';
   const tone = loss ? 'danger' : percent === null ? 'quiet' : 'primary';
 
   return (
@@ -51,13 +56,19 @@ export function MarginHero({ figures, onPress }: { figures: JobFigures; onPress:
           accessible
           role="group"
           aria-label={`Margin %${figures.onAgreedPrice ? ' on agreed price' : ''}: ${share}`}
+          gap="xs"
           style={styles.share}
         >
+          {percent === null && !loss && (
+            <Text variant="small" tone={tone}>
+              Margin %
+            </Text>
+          )}
           <Text variant="strong" tone={tone} figures>
             {share}
           </Text>
           <Text variant="small" tone={tone}>
-            {figures.invoicedMinor === 0 ? 'nothing invoiced yet' : 'of invoiced'}
+            {basis}
           </Text>
         </Inline>
       </Inline>
@@ -69,9 +80,10 @@ const styles = StyleSheet.create({
   hero: { alignItems: 'center' },
   badge: {
     maxWidth: '100%',
+    marginTop: space.xs,
     paddingHorizontal: space.md - 2,
     paddingVertical: space.xs + 2,
     borderRadius: radius.card,
   },
-  share: { flexShrink: 1, flexWrap: 'wrap', gap: 0, columnGap: space.sm - 2 },
+  share: { flexShrink: 1, flexWrap: 'wrap' },
 });
