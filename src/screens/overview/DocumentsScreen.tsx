@@ -72,8 +72,8 @@ export function DocumentsScreen({ route }: RouteProps<'Documents'>): ReactElemen
       }
     >
       <PagedList
-        // Another filter is another list, which starts at its top.
-        key={`${type} ${filter}`}
+        // Another search or filter is another list, which starts at its top.
+        key={`${type} ${filter} ${search}`}
         query={documents}
         header={search === '' && isTile(filter) && <FilterTotal tile={filter} />}
         groups={MONTHS}
