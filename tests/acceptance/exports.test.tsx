@@ -85,7 +85,7 @@ test('the choice is there again after a restart, and an empty period says so', a
   await tap(/^Everything for my accountant/);
   await see(/There is nothing in 2025\/26 Q1 to send/);
 
-  await tap('Use calendar year');
+  await tap('Calendar year');
   await tap('2026');
   await see('Spent in 2026: £52.50, 2 expenses');
 });

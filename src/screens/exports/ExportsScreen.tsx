@@ -65,7 +65,7 @@ function Chooser({ lastChoice }: { lastChoice: ExportChoice }): ReactElement {
   return (
     <Screen title={TITLE} footer={footer}>
       <Loaded query={preview}>{(figures) => <PreviewFigures {...figures} />}</Loaded>
-      <Column gap="sm">
+      <Column>
         <FieldFrame label="Records">
           <Chips
             label="Records"

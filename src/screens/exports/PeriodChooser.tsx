@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Chips, type Option } from '@/components/Chips';
-import { Inline } from '@/components/Layout';
-import { Text } from '@/components/Text';
+import { Chips, optionsFrom, type Option } from '@/components/Chips';
+import { FieldFrame } from '@/components/form/Field';
 import { followsUkRules } from '@/domain/common/currency';
 import { periodOf, startYearOf, type Period, type Quarter, type YearKind } from '@/domain/common/periods';
 import { yearsToOffer } from '@/domain/exports/choice';
@@ -30,33 +28,32 @@ export function PeriodChooser({ period: { kind, year, quarter }, onChange }: Pro
   const today = useToday();
   const withRecords = useExportYearsQuery(kind).currentData ?? [];
   const years = yearsToOffer(withRecords, startYearOf(kind, today), year);
-  const otherKind = kind === 'tax' ? 'calendar' : 'tax';
+  // VAT quarters follow calendar months, so a UK builder needs both kinds of year.
+  const offersBoth = followsUkRules(currency);
+
+  function changeKind(to: YearKind): void {
+    if (to !== kind) onChange(periodOf(to, Math.min(year, startYearOf(to, today))));
+  }
 
   return (
-    <View>
-      <Inline spread>
-        <Text variant="label">{YEAR_LABELS[kind]}</Text>
-        {/* VAT quarters follow calendar months, so a UK builder needs both kinds of year. */}
-        {followsUkRules(currency) && (
-          <Button
-            look="plain"
-            label={`Use ${YEAR_LABELS[otherKind].toLowerCase()}`}
-            onPress={() => onChange(periodOf(otherKind, Math.min(year, startYearOf(otherKind, today))))}
-          />
+    <FieldFrame label={offersBoth ? 'Period' : YEAR_LABELS[kind]}>
+      <View>
+        {offersBoth && (
+          <Chips label="Kind of year" options={optionsFrom(YEAR_LABELS)} value={kind} onChange={changeKind} />
         )}
-      </Inline>
-      <Chips
-        label={YEAR_LABELS[kind]}
-        options={years.map((value) => ({ value, label: formatPeriod(periodOf(kind, value)) }))}
-        value={year}
-        onChange={(value) => onChange(periodOf(kind, value, quarter))}
-      />
-      <Chips
-        label="Part of the year"
-        options={PARTS}
-        value={quarter}
-        onChange={(value) => onChange(periodOf(kind, year, value))}
-      />
-    </View>
+        <Chips
+          label="Year"
+          options={years.map((value) => ({ value, label: formatPeriod(periodOf(kind, value)) }))}
+          value={year}
+          onChange={(value) => onChange(periodOf(kind, value, quarter))}
+        />
+        <Chips
+          label="Part of the year"
+          options={PARTS}
+          value={quarter}
+          onChange={(value) => onChange(periodOf(kind, year, value))}
+        />
+      </View>
+    </FieldFrame>
   );
 }
