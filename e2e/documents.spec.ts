@@ -275,11 +275,11 @@ for (const timezoneId of ['Europe/London', 'America/New_York', 'Pacific/Auckland
       for (let time = 0; time < 3; time++) {
         await app.open('2026-04-10');
         await app.tap(/^Draft invoice, /);
-        await app.tap('Dates, Dated 6 Apr 2026 · Due 20 Apr 2026');
+        await app.tap('Dated 6 Apr 2026, Due 20 Apr 2026');
         await expect(app.input('Issue date')).toHaveValue('2026-04-06');
         if (time === 0 && timezoneId === 'Europe/London') await app.inspect('dates');
         await app.tap('Save dates');
-        await app.see('Dates, Dated 6 Apr 2026 · Due 20 Apr 2026');
+        await app.see('Dated 6 Apr 2026, Due 20 Apr 2026');
       }
       expect(await pdfFrom(app, 'Send', 'dated')).toMatch(/6 Apr 2026.*20 Apr 2026/);
     });

@@ -23,7 +23,7 @@ export async function addLine(
 
 /** On a draft. */
 export async function setDates(app: App, { issued, due }: { issued: string; due?: string }) {
-  await app.tap(/^Dates, /);
+  await app.tap(/^Dated /);
   await app.type('Issue date', issued);
   if (due) await app.type('Due date', due);
   await app.tap('Save dates');

@@ -68,7 +68,7 @@ it('check 6: an invoice becomes overdue', async () => {
   await addDraft(services, 'invoice');
   await launch(services);
   await openDocument('Draft invoice');
-  await tap(/^Dates, /);
+  await tap(/^Dated /);
   await pickDay('Due date', '2027-01-05');
   await tap('Save dates');
   await tap('Mark sent');

@@ -105,7 +105,7 @@ export interface DraftChoices {
   taxRate?: Decimal;
   /** The dates were picked, so a past issue date is meant. */
   dated?: boolean;
-  /** A correction is taxed as its original was, whatever has changed since. */
+  /** An invoice's correction is taxed as its original was, whatever has changed since. */
   keepsOriginalTax?: boolean;
   /** What the line editor held when the app was closed. */
   unfinishedLine?: { id: Id; typed: TypedLine };

@@ -176,6 +176,21 @@ describe('Correct', () => {
     expect((await bill(services, id)).subtotalMinor).toBe(5000);
   });
 
+  it('makes a quote a new offer, dated and taxed today', async () => {
+    const services = await servicesFor();
+    const id = await addQuote(services);
+    services.clock.day = '2027-03-01';
+    await changeProfile(services, VAT_REGISTERED);
+    const copy = await correctDocument(services, id);
+    expect(await issueDocument(services, copy)).toBe('Q-0002');
+    expect(await documentOf(services, copy)).toMatchObject({
+      status: 'sent',
+      dueDate: '2027-03-31',
+      totalMinor: 60_000,
+    });
+    expect((await documentOf(services, id)).status).toBe('void');
+  });
+
   it('cannot replace a quote that has been invoiced since', async () => {
     const services = await servicesFor();
     const id = await addAcceptedQuote(services);

@@ -68,6 +68,20 @@ export function duplicateDocument(services: Services, sourceId: Id, toJobId?: Id
   });
 }
 
+/** A corrected invoice bills the same supply, so it keeps its dates and its tax. A corrected quote is a new offer. */
+function keptByCorrection(source: DocumentView): Partial<StoredDocument> {
+  const { type, clientId, issueDate, workDate, dueDate, sourceQuoteId, frozen } = source.document;
+  const { cisRate, vatRegistered, reverseCharge } = source.document;
+  const choices: DraftChoices = {
+    ...rateOf(source),
+    deductsCis: frozen?.business.cisEnabled ? cisRate !== null : undefined,
+    reverseCharge: vatRegistered ? reverseCharge : undefined,
+  };
+  if (type === 'quote') return { clientId, choices };
+  const supply = { issueDate, workDate, dueDate, sourceQuoteId };
+  return { ...supply, clientId, choices: { ...choices, dated: true, keepsOriginalTax: true } };
+}
+
 /** Opens the one draft that will replace an issued document. Until that is issued, the original stands. */
 export function correctDocument(services: Services, originalId: Id): Promise<Id> {
   return services.records.write(async (repos) => {
@@ -75,23 +89,9 @@ export function correctDocument(services: Services, originalId: Id): Promise<Id>
     refuseIf(whyNotCorrect(source));
     if (source.correction !== null) return source.correction.id;
 
-    const original = source.document;
-    const { jobId, type, clientId, issueDate, workDate, dueDate, notes, terms, sourceQuoteId } = original;
-    const choices: DraftChoices = {
-      ...rateOf(source),
-      dated: true,
-      keepsOriginalTax: true,
-      deductsCis: original.frozen?.business.cisEnabled ? original.cisRate !== null : undefined,
-      reverseCharge: original.vatRegistered ? original.reverseCharge : undefined,
-    };
+    const { jobId, type, notes, terms } = source.document;
     const blank = await startDraft(services, repos, { id: services.newId(), jobId, type });
-    const copied = { clientId, issueDate, workDate, dueDate, notes, terms, sourceQuoteId, choices };
-    return addCopy(
-      services,
-      repos,
-      { ...blank, original },
-      { ...copied, correctsId: originalId },
-      source.lines,
-    );
+    const copied = { ...keptByCorrection(source), notes, terms, correctsId: originalId };
+    return addCopy(services, repos, { ...blank, original: source.document }, copied, source.lines);
   });
 }

@@ -1,3 +1,4 @@
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { toMajor } from '@/domain/common/money';
@@ -15,6 +16,7 @@ import {
 } from '@/domain/documents/types';
 import { amount, chosen, day, optionalText, requiredText, typed } from '@/features/common/fields';
 
+export type LineControl = Control<TypedLine, unknown, unknown>;
 export type PaymentForm = Omit<PaymentDetails, 'amountMinor'> & { amount: string };
 export type StageForm = { kind: Stage['kind']; percent: string; amount: string };
 export type DatesForm = Record<keyof DocumentDates, Day>;
@@ -34,6 +36,12 @@ export function lineSchema(currency: Currency): z.ZodType<LineEntry, TypedLine> 
     })
     .transform(({ price, ...line }) => ({ ...line, unitPriceMinor: price }));
 }
+
+export function isBlankLine({ description, price }: TypedLine): boolean {
+  return description.trim() === '' && price.trim() === '';
+}
+
+export const noLineSchema: z.ZodType<null, TypedLine> = z.custom<TypedLine>().transform(() => null);
 
 export function lineForm(line: LineEntry, currency: Currency): TypedLine {
   const { description, qty, unit, unitPriceMinor, kind, taxable } = line;

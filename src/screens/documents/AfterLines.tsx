@@ -11,7 +11,7 @@ import { SumLine } from '@/components/Figures';
 import { Toggle } from '@/components/form/SwitchField';
 import { Column } from '@/components/Layout';
 import { Row } from '@/components/list/Row';
-import { Text } from '@/components/Text';
+import { EmptyState } from '@/components/states/EmptyState';
 import { taxLabel } from '@/domain/common/currency';
 import { partiesOf } from '@/domain/documents/drafts';
 import { offersCis, offersReverseCharge } from '@/domain/documents/draftTax';
@@ -38,9 +38,11 @@ export function AfterLines({ view }: Props): ReactElement {
   return (
     <Column>
       {lines.length === 0 && (
-        <Text tone="quiet" centred>
-          Add a line for each part of the work.
-        </Text>
+        <EmptyState
+          icon={ListPlus}
+          title="Nothing priced yet"
+          message="Add a line for each part of the work."
+        />
       )}
       {isDraft && lines.length > 0 && (
         <Button look="plain" icon={ListPlus} label="Add job costs" onPress={pullCosts} />
@@ -89,7 +91,6 @@ function Details({ view }: Props): ReactElement {
     route: 'DocumentDates' | 'DocumentTaxRate' | 'DocumentWording',
   ): (() => void) | undefined => (isDraft ? () => navigation.navigate(route, { documentId: id }) : undefined);
   const dates = dotted(
-    `Dated ${formatDay(issueDate)}`,
     workDate && `Work done ${formatDay(workDate)}`,
     `${type === 'quote' ? 'Valid until' : 'Due'} ${formatDay(dueDate)}`,
   );
@@ -97,7 +98,13 @@ function Details({ view }: Props): ReactElement {
 
   return (
     <Group>
-      <Row grouped icon={Calendar} title="Dates" detail={dates} onPress={editIn('DocumentDates')} />
+      <Row
+        grouped
+        icon={Calendar}
+        title={`Dated ${formatDay(issueDate)}`}
+        detail={dates}
+        onPress={editIn('DocumentDates')}
+      />
       {isDraft && vatRegistered && (
         <Row
           grouped

@@ -50,8 +50,8 @@ function DocumentPage({ view }: { view: DocumentView }): ReactElement {
         <SumLine total label="Total" value={moneyFor(view)(document.totalMinor)} />
       )}
       <Pair>
-        {second && <Button key={second.label} {...second} look="tinted" />}
-        <Button key={main.label} {...main} />
+        {second && <Button key={second.label} look="tinted" label={second.label} onPress={second.onPress} />}
+        <Button key={main.label} {...main} icon={second ? undefined : main.icon} />
       </Pair>
     </>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { optionsFrom } from '@/components/Chips';
@@ -12,22 +12,19 @@ import { TextField } from '@/components/form/TextField';
 import { Fill, Inline } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Pair } from '@/components/Pair';
-import { Text } from '@/components/Text';
-import { Refusal } from '@/domain/common/refusal';
-import { readAmount, readQuantity } from '@/domain/common/typed';
-import type { Currency, Id } from '@/domain/common/types';
-import { lineAmount } from '@/domain/documents/totals';
+import { readQuantity } from '@/domain/common/typed';
+import type { Id } from '@/domain/common/types';
 import type { DocumentView, LineEntry, TypedLine } from '@/domain/documents/types';
 import { useAction, useRecordId } from '@/features/common/hooks';
 import { useSchemaForm } from '@/features/common/useSchemaForm';
-import { lineForm, lineSchema } from '@/features/documents/forms';
+import { isBlankLine, lineForm, lineSchema, noLineSchema } from '@/features/documents/forms';
 import { keepUnfinishedLine, saveLine } from '@/features/documents/lines';
 import { useAutosave } from '@/features/documents/useAutosave';
-import { formatMoney } from '@/lib/common/format';
 import { LINE_KIND_LABELS } from '@/lib/common/labels';
 import { taxWord } from '@/lib/documents/pdf/money';
 
 import { LineSuggestions } from './LineSuggestions';
+import { LineTotal } from './LineTotal';
 import { UnitField } from './UnitField';
 import { withDocument, type DocumentProps } from './withDocument';
 
@@ -44,6 +41,7 @@ function LineForms({ view, route, navigation }: DocumentProps<'LineForm'>): Reac
       key={added}
       view={view}
       lineId={added === 0 ? (route.params.lineId ?? unfinishedNewId) : undefined}
+      optional={added > 0}
       onSaved={navigation.goBack}
       onAddAnother={() => setAdded(added + 1)}
     />
@@ -67,28 +65,35 @@ function startOf(
 interface Props {
   view: DocumentView;
   lineId?: Id;
+  /** It follows "Save and add another", so leaving it blank means that there are no more. */
+  optional: boolean;
   onSaved: () => void;
   onAddAnother: () => void;
 }
 
-function LineFields({ view, lineId, onSaved, onAddAnother }: Props): ReactElement {
+function LineFields({ view, lineId, optional, onSaved, onAddAnother }: Props): ReactElement {
   const { document } = view;
   const { currency } = view.business;
   const id = useRecordId(lineId);
   const [{ typed, resumed, isNew }] = useState(() => startOf(view, id));
-  const form = useSchemaForm(lineSchema(currency), typed);
+  const form = useSchemaForm<TypedLine, LineEntry | null>(
+    (sofar) => (optional && isBlankLine(sofar) ? noLineSchema : lineSchema(currency)),
+    typed,
+  );
   const { control } = form;
+  const { isDirty } = useFormState({ control });
   const { toast } = useFeedback();
   const save = useAction(saveLine);
   const keep = useAction(keepUnfinishedLine);
   const problem = useAutosave(form, (sofar) => keep(document.id, id, sofar));
 
-  async function finish(entry: LineEntry): Promise<void> {
-    await save(document.id, id, entry);
+  async function finish(entry: LineEntry | null): Promise<void> {
+    if (entry !== null) await save(document.id, id, entry);
     onSaved();
   }
 
   const addAnother = form.handleSubmit(async (entry) => {
+    if (entry === null) return form.setFocus('description');
     await save(document.id, id, entry);
     toast(`Line ${view.lines.length + 1} added`);
     onAddAnother();
@@ -113,7 +118,7 @@ function LineFields({ view, lineId, onSaved, onAddAnother }: Props): ReactElemen
       title={isNew ? 'New line' : 'Edit line'}
       form={form}
       onSave={finish}
-      saveLabel="Save line"
+      saveLabel={optional && !isDirty ? 'Done' : 'Save line'}
       unsaved={resumed}
       summary={summary}
     >
@@ -147,34 +152,5 @@ function LineFields({ view, lineId, onSaved, onAddAnother }: Props): ReactElemen
         />
       )}
     </FormScreen>
-  );
-}
-
-function totalOf(qty: string, price: string, currency: Currency): string {
-  const [quantity, each] = [readQuantity(qty), readAmount(price, currency)];
-  if (!quantity.ok || !each.ok) return '—';
-  try {
-    return formatMoney(lineAmount({ qty: quantity.value, unitPriceMinor: each.value }), currency);
-  } catch (error) {
-    if (error instanceof Refusal) return 'Too large';
-    throw error;
-  }
-}
-
-function LineTotal({
-  control,
-  currency,
-}: {
-  control: Control<TypedLine, unknown, LineEntry>;
-  currency: Currency;
-}): ReactElement {
-  const [qty, price] = useWatch({ control, name: ['qty', 'price'] });
-  const total = totalOf(qty, price, currency);
-  return (
-    <Inline accessible role="group" aria-label={`Line total: ${total}`}>
-      <Text variant="heading" figures>
-        {total}
-      </Text>
-    </Inline>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import type { LineEntry, TypedLine } from '@/domain/documents/types';
+import type { LineEntry } from '@/domain/documents/types';
 import { useMoney } from '@/features/business/queries';
+import type { LineControl } from '@/features/documents/forms';
 import { useLineSuggestionsQuery } from '@/features/documents/queries';
 import { dotted } from '@/lib/common/format';
 import { LINE_KIND_LABELS } from '@/lib/common/labels';
@@ -13,7 +14,7 @@ import { radius, size, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/usePalette';
 
 interface Props {
-  control: Control<TypedLine, unknown, LineEntry>;
+  control: LineControl;
   onChoose: (line: LineEntry) => void;
 }
 

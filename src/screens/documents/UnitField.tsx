@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { Chips } from '@/components/Chips';
 import { FieldFrame } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
-import type { LineEntry, TypedLine } from '@/domain/documents/types';
+import type { LineControl } from '@/features/documents/forms';
 
 const COMMON_UNITS = ['each', 'hour', 'day', 'm', 'm²'];
 const OWN_UNIT = null;
@@ -14,7 +14,7 @@ const OPTIONS = [
 ];
 
 /** A common unit is one tap. Any other is typed. */
-export function UnitField({ control }: { control: Control<TypedLine, unknown, LineEntry> }): ReactElement {
+export function UnitField({ control }: { control: LineControl }): ReactElement {
   const { value, onChange } = useController({ control, name: 'unit' }).field;
   const [typing, setTyping] = useState(false);
   const isOwn = typing || (value !== '' && !COMMON_UNITS.includes(value));

@@ -34,13 +34,14 @@ export function documentRow(
   const late = daysLate(summary, today);
   const owing = isOwing(summary);
   const due = late > 0 ? lateness(late) : `Due ${formatDay(summary.dueDate)}`;
-  const when = owing ? due : formatDay(summary.issueDate);
   return {
     icon: type === 'quote' ? FileText : ReceiptText,
     iconTone: late > 0 ? 'danger' : 'primary',
     title: documentName(summary),
-    // Lateness leads, as a long name would push it out of sight.
-    detail: late > 0 ? dotted(when, clientName, jobName) : dotted(clientName, jobName, when),
+    // When it is due leads, as a long name would push it out of sight.
+    detail: owing
+      ? dotted(due, clientName, jobName)
+      : dotted(clientName, jobName, formatDay(summary.issueDate)),
     amount: money(owing ? balanceOf(summary) : summary.totalMinor),
     amountTone: status === 'void' || status === 'declined' ? 'quiet' : 'text',
     pill: statusPill(status),

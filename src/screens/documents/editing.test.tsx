@@ -47,6 +47,17 @@ it('says what is wrong with a line, keeps what was typed, and saves a double tap
   ]);
 });
 
+it('is done when the line after "add another" is left blank', async () => {
+  const { saved } = await openDraft({ lines: [] });
+  await tap('Add line');
+  await type('Description', 'Sand');
+  await type('Unit price', '40');
+  await tap('Save and add another');
+  await tap('Done');
+  await see('Total: £48.00');
+  expect((await saved()).lines).toHaveLength(1);
+});
+
 it('keeps a half-typed line through a kill, and forgets one that is given up', async () => {
   const { services, saved } = await openDraft();
   const unfinished = async () => (await saved()).document.choices?.unfinishedLine?.typed.description;
@@ -100,7 +111,7 @@ it('draws only the lines in view', async () => {
 
 it('moves the other dates with the issue date, and refuses a due date before it', async () => {
   const { saved } = await openDraft();
-  await tap(/^Dates, /);
+  await tap(/^Dated /);
   await pickDay('Issue date', '2026-12-01');
   await see(/^Due date: .*15 Dec 2026/);
   await pickDay('Due date', '2026-11-30');

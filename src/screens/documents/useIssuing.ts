@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useFeedback } from '@/components/feedback/context';
-import { failureOf } from '@/domain/common/refusal';
+import { failureOf, refuseIf } from '@/domain/common/refusal';
+import { whyNotIssue } from '@/domain/documents/allowed';
 import { hasStaleDate } from '@/domain/documents/drafts';
 import { needsCisAnswer } from '@/domain/documents/draftTax';
 import type { DocumentView } from '@/domain/documents/types';
@@ -10,6 +11,7 @@ import { useAction, useToday } from '@/features/common/hooks';
 import { dateToday, setClientTax } from '@/features/documents/drafts';
 import { issueDocument } from '@/features/documents/issuing';
 import { sendDocument } from '@/features/documents/sending';
+import { moneyFor } from '@/features/documents/view';
 import { formatDay } from '@/lib/common/format';
 
 export const CIS_EXPLAINED =
@@ -45,6 +47,7 @@ export function useIssuing(view: DocumentView): Record<'send' | 'markSent', () =
       await askAboutCis();
       return false;
     }
+    if (document.status === 'draft') refuseIf(whyNotIssue(view, moneyFor(view)));
     if (!hasStaleDate(document, today)) return true;
     const answer = await ask({
       title: 'Date it today?',
