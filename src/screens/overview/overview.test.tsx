@@ -84,7 +84,7 @@ it('starts one quote for a chosen job', async () => {
   await launch(services);
   await tap('New quote');
   await doubleTap(/^Loft/);
-  await seeNo('Owed to you');
+  await see('Add line');
   expect(await documents(services)).toMatchObject([{ type: 'quote', status: 'draft', jobName: 'Loft' }]);
 });
 
