@@ -1,3 +1,6 @@
+import fs from 'node:fs';
+import { dirname, join } from 'node:path';
+
 import { disk } from '@testing/libraries/fileSystem';
 import { getDocumentAsync } from 'expo-document-picker';
 import fc from 'fast-check';
@@ -110,6 +113,25 @@ it('streams a file out, and back from any offset with reads that overlap', async
   const parts = await Promise.all([reader.read(8, 5), reader.read(0, 3), reader.read(10, 1)]);
   expect([reader.size, ...parts.map(text)]).toEqual([10, '89', '012', '']);
   await reader.close();
+});
+
+it("clears old temporary copies, and leaves new ones and other libraries' files", async () => {
+  const secondsAt = {
+    'ImagePicker/old.jpg': 1,
+    'ImageManipulator/old.jpg': 1,
+    'killed.part': 1,
+    'ImagePicker/new.jpg': 3,
+    'fonts/Inter.ttf': 1,
+    'asset.ttf': 1,
+  };
+  for (const [name, seconds] of Object.entries(secondsAt)) {
+    const file = join(disk.cache, name);
+    fs.mkdirSync(dirname(file), { recursive: true });
+    fs.writeFileSync(file, 'x');
+    fs.utimesSync(file, seconds, seconds);
+  }
+  await files.clearTemporary(2000);
+  expect(disk.filesIn(disk.cache).sort()).toEqual(['ImagePicker/new.jpg', 'asset.ttf', 'fonts/Inter.ttf']);
 });
 
 describe('choosing a file', () => {

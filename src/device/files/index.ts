@@ -9,9 +9,13 @@ import { joinPath } from './paths';
 import { discard, fileAt, folderAt, moveInto, placeFor } from './phoneStorage';
 import type { ByteReader, ByteWriter, Files, StoredFile } from './types';
 
+const DRAFT = '.part';
+// Where the libraries leave their copies, among them original photos with their location tags.
+const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker', 'Print'];
+
 /** Does `work` on a new file in the cache, which goes again if the work fails. */
 async function drafted(work: (draft: File) => Promise<void>): Promise<File> {
-  const draft = new File(Paths.cache, `${randomUUID()}.part`);
+  const draft = new File(Paths.cache, randomUUID() + DRAFT);
   try {
     await work(draft);
     return draft;
@@ -120,5 +124,15 @@ export const files: Files = {
       ? new File(uri)
       : await drafted((draft) => new File(uri).copy(draft));
     return readerOf(copy, () => discard(copy));
+  },
+
+  async clearTemporary(before) {
+    const copies = Paths.cache.list().flatMap((entry) => {
+      if (entry instanceof Directory) return LIBRARY_CACHES.includes(entry.name) ? entry.list() : [];
+      return entry.extension === DRAFT ? [entry] : [];
+    });
+    for (const copy of copies) {
+      if (copy instanceof File && (copy.lastModified ?? 0) < before) discard(copy);
+    }
   },
 };
