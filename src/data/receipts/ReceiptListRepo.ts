@@ -8,7 +8,7 @@ import type { ListedReceipt, ReceiptFilter } from '@/domain/receipts/types';
 import { wordStartsOf } from '@/domain/receipts/words';
 
 import { receiptMonths, receipts } from './tables';
-import { blocksWithWords, rowid, rowidsWithWord } from './WordIndex';
+import { rowid, rowidsWithWords } from './WordIndex';
 
 const { id, supplier, date, totalMinor, category, isRefund, imageUri, createdAt } = receipts;
 const ROW = { id, supplier, date, totalMinor, category, isRefund, imageUri, jobName: jobs.name };
@@ -33,7 +33,7 @@ const chosenInMonth = (chosen: SQL): SQL =>
   sql`select ${rowid} from ${receipts} where ${chosen} and ${IN_MONTH}`;
 
 function matchesInMonth(starts: string[], chosen: SQL | undefined): SQL {
-  const sets = starts.map((start) => rowidsWithWord(start, blocksWithWords(starts, MONTH)));
+  const sets = [rowidsWithWords(starts, MONTH)];
   if (chosen) sets.push(chosenInMonth(chosen));
   // A block can hold other months' receipts too.
   return sql`${rowid} in (${sql.join(sets, sql` intersect `)}) and substr(${date}, 1, 7) = m.month`;

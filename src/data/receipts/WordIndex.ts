@@ -52,14 +52,26 @@ function wordsInBlock(start: string): SQL {
   return sql`${receiptWords} w where w.block = b.block and w.word >= ${start} and w.word < ${`${start}\ufffd`}`;
 }
 
-/** Selects the month's blocks in which every start is found, without reading their lists of places. */
-export function blocksWithWords(starts: string[], month: SQL): SQL {
-  const holdsAll = and(...starts.map((start) => sql`exists (select 1 from ${wordsInBlock(start)})`));
-  return sql`select b.block from ${receiptBlocks} b where b.month = ${month} and ${holdsAll}`;
+function shortestOf(lists: SQL[]): SQL {
+  const byLength = lists.map((list) => sql`printf('%06d', length(${list})) || ${list}`);
+  return sql`substr(min(${sql.join(byLength, sql`, `)}), 7)`;
 }
 
-/** Selects the rowids of the receipts in those blocks that have a word with that start. */
-export function rowidsWithWord(start: string, blocks: SQL): SQL {
-  return sql`select b.block * ${sql.raw(String(BLOCK_SIZE))} + value from (${blocks}) b cross join json_each((
-    select '[' || rtrim(group_concat(w.places, ''), ',') || ']' from ${wordsInBlock(start)}))`;
+/** Selects the rowids, in the month's blocks, of the receipts that have a word with each start. */
+export function rowidsWithWords(starts: string[], month: SQL): SQL {
+  const lists = starts.map((_start, at) => sql.raw(`list${at}`));
+  const placesOfEach = starts.map(
+    (start, at) =>
+      sql`(select ',' || group_concat(w.places, '') from ${wordsInBlock(start)}) as ${lists[at]}`,
+  );
+  const holdsAll = and(...starts.map((start) => sql`exists (select 1 from ${wordsInBlock(start)})`));
+  // The offset stops SQLite from merging this into the query below, and so making each list again for every place.
+  const blocks = sql`select b.block, ${sql.join(placesOfEach, sql`, `)} from ${receiptBlocks} b
+    where b.month = ${month} and ${holdsAll} limit -1 offset 0`;
+
+  // Only the shortest list is gone through, and its places are looked for in the others.
+  const several = lists.length > 1;
+  const inEvery = several ? and(...lists.map((list) => sql`instr(${list}, ',' || value || ',')`)) : sql`1`;
+  return sql`select block * ${sql.raw(String(BLOCK_SIZE))} + value from (${blocks})
+    cross join json_each('[' || trim(${several ? shortestOf(lists) : lists[0]}, ',') || ']') where ${inEvery}`;
 }

@@ -19,8 +19,9 @@ export function wordsOf(...texts: string[]): string[] {
 
 /** A receipt matches a search when it has a word that starts with each of these. */
 export function wordStartsOf(search: string): string[] {
-  const words = wordsOf(search);
-  // Nearly every receipt has a word that starts with a given letter, so beside a longer word it narrows nothing.
-  const telling = words.filter((word) => !/^[a-z0-9]$/.test(word));
+  // Nearly every receipt has a word that starts with a given digit, or a given letter. Only a lone letter is
+  // kept, as it may be all of a name.
+  const words = wordsOf(search).filter((word) => !/^\d$/.test(word));
+  const telling = words.filter((word) => !/^[a-z]$/.test(word));
   return telling.length > 0 ? telling.slice(0, MOST_SEARCH_WORDS) : words.slice(0, 1);
 }
