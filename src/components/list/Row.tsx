@@ -18,6 +18,8 @@ import { SwipeActions } from './SwipeActions';
 export interface RowProps {
   title: string;
   detail?: string;
+  /** A short line of its own, for what a long detail must not push out of sight. */
+  note?: { text: string; tone?: Tone };
   icon?: Glyph;
   iconTone?: Tone;
   /** In place of the icon, such as a thumbnail. */
@@ -38,16 +40,16 @@ export interface RowProps {
 // With less room than this, in units of the text's size, the amount moves under the title.
 const NARROW = 340;
 
-/** It is read out, and found by tests, as "title, detail, amount, pill". */
+/** It is read out, and found by tests, as "title, detail, note, amount, pill". */
 export function Row(props: RowProps): ReactElement {
   const { title, detail, icon, iconTone, leading, amount, amountTone, pill, onPress, actions, grouped } =
     props;
-  const { menuTitle = title } = props;
+  const { note, menuTitle = title } = props;
   const styles = useStyles();
   const { showMenu } = useFeedback();
   const { width, fontScale } = useWindowDimensions();
   const stacked = width / fontScale < NARROW;
-  const spoken = [title, detail, amount, pill?.label].filter(Boolean).join(', ');
+  const spoken = [title, detail, note?.text, amount, pill?.label].filter(Boolean).join(', ');
 
   const figures = (amount !== undefined || pill) && (
     <View style={stacked ? styles.figuresBelow : styles.figuresBeside}>
@@ -69,6 +71,11 @@ export function Row(props: RowProps): ReactElement {
         {Boolean(detail) && (
           <Text variant="small" tone="quiet" numberOfLines={2}>
             {detail}
+          </Text>
+        )}
+        {note && (
+          <Text variant="label" tone={note.tone ?? 'quiet'} figures>
+            {note.text}
           </Text>
         )}
         {stacked && figures}

@@ -24,4 +24,5 @@ export async function clearOldSharedFiles({ files, clock }: Services): Promise<v
       if (modifiedAt < oldestKept) await files.remove(path);
     }
   }
+  await files.clearTemporary?.(oldestKept);
 }
