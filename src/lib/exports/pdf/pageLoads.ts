@@ -5,7 +5,7 @@ const ROOM_MM = 224;
 const LINE_MM = 4.05;
 const PADDING_MM = 2.2;
 // Generous, since words wrap early. A wrong guess only moves a page break.
-const CHARACTER_MM = 1.6;
+const CHARACTER_MM = 1.5;
 
 export interface Cell {
   widthMm: number;

@@ -51,14 +51,18 @@ function rowTables<Row extends { date: Day }>(report: Report<Row>, months: Row[]
     { heading: 'Date', widthMm: 13, cell: ({ date }) => [formatDay(date).replace(/ \d+$/, '')] },
     ...report.details,
   ];
-  const { headings, typeSize, columns, widthMm } = figureColumns(figures, months, ROOM_FOR_FIGURES_MM);
+  const { headings, typeSize, columns, widthMm, scale } = figureColumns(figures, months, ROOM_FOR_FIGURES_MM);
   const roomLeft = PAGE_WIDTH_MM - widthMm - sumOf(details, (detail) => detail.widthMm ?? 0);
 
   return {
     layOut(row) {
       const cells = details.map((detail) => {
         const [main, quiet = ''] = detail.cell(row);
-        return { widthMm: (detail.widthMm ?? roomLeft) - GAP_MM, paragraphs: [main, quiet] as const };
+        // Smaller type fits more on a line.
+        return {
+          widthMm: ((detail.widthMm ?? roomLeft) - GAP_MM) / scale,
+          paragraphs: [main, quiet] as const,
+        };
       });
       const heightMm = heightOf(cells);
       const words = cells.map(

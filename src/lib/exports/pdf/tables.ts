@@ -43,6 +43,7 @@ interface FigureColumns {
   typeSize: string;
   columns: Html;
   widthMm: number;
+  scale: number;
 }
 
 /** Wide enough for any group's total, so that the groups' tables line up. */
@@ -60,6 +61,7 @@ export function figureColumns<Row>(
   return {
     headings: html`${figures.map(({ heading }) => html`<th class="figure">${heading}</th>`)}`,
     widthMm: wanted * scale,
+    scale,
     typeSize: `font-size: ${Math.floor(scale * 100)}%`,
     columns: html`${widths.map((width) => html`<col style="width: ${(width * scale).toFixed(1)}mm" />`)}`,
   };
