@@ -14,6 +14,13 @@ const RECENT_LINES = 1_000;
 const MOST_WORDS = 8;
 const LAST_CHARACTER = '\u{10ffff}';
 
+interface Search {
+  where: SQL | undefined;
+  group: SQL;
+  order: SQL;
+  limit: number;
+}
+
 export class LinesRepo {
   constructor(private readonly db: Database) {}
 
@@ -50,25 +57,32 @@ export class LinesRepo {
     const words = typed.split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
     const isRecent = sql`${entryOrder} > (select max(rowid) from ${lineItems}) - ${RECENT_LINES}`;
     const holdsWords = words.map((word) => sql`instr(lower(${description}), lower(${word})) > 0`);
-    const recent = await this.latest(and(isRecent, ...holdsWords), desc(sql`max(${entryOrder})`), limit);
+    // Grouped by lower(), or SQLite would walk the whole index of descriptions to save sorting these few.
+    const recent = await this.latest({
+      where: and(isRecent, ...holdsWords),
+      group: sql`lower(${description})`,
+      order: desc(sql`max(${entryOrder})`),
+      limit,
+    });
     if (recent.length === limit || words.length === 0) return recent;
 
     const start = typed.trim();
-    const starts = sql`${description} collate nocase between ${start} and ${start + LAST_CHARACTER}`;
-    const older = await this.latest(starts, sql`${description} collate nocase`, limit);
+    const group = sql`${description} collate nocase`;
+    const where = sql`${group} between ${start} and ${start + LAST_CHARACTER}`;
+    const older = await this.latest({ where, group, order: group, limit });
     const isNew = (line: LineEntry): boolean => !recent.some((seen) => seen.description === line.description);
     return [...recent, ...older.filter(isNew)].slice(0, limit);
   }
 
   /** Lines of invoices made from quotes are left out: they are copies, or stages. */
-  private async latest(where: SQL | undefined, order: SQL, limit: number): Promise<LineEntry[]> {
+  private async latest({ where, group, order, limit }: Search): Promise<LineEntry[]> {
     // With one max(), SQLite takes the other columns from the row that has it.
     const rows = await this.db
       .select({ description, qty, unit, unitPriceMinor, kind, taxable, entered: sql`max(${entryOrder})` })
       .from(lineItems)
       .crossJoin(documents)
       .where(and(eq(documents.id, lineItems.documentId), isNull(documents.sourceQuoteId), where))
-      .groupBy(sql`${description} collate nocase`)
+      .groupBy(group)
       .orderBy(order)
       .limit(limit);
     return rows.map(({ entered, ...line }) => line);

@@ -37,7 +37,7 @@ export const DocumentScreen = withDocument<'Document'>('Document', DocumentPage)
 function DocumentPage({ view }: { view: DocumentView }): ReactElement {
   const { document, lines } = view;
   const { showMenu } = useFeedback();
-  const editLine = useLineEditor(document.id);
+  const editLine = useLineEditor(view);
   const { main, second, quick, menu } = useSteps(view, editLine);
   const items = useMemo(() => [...lines, AFTER_LINES] as const, [lines]);
   const name = documentName(document);

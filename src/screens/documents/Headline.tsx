@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import type { MenuItem } from '@/components/feedback/context';
@@ -18,6 +18,9 @@ import { lateness } from '@/lib/documents/words';
 
 import { statusPill } from './documentRow';
 
+// On a narrower screen, an icon would push its button's words onto a second line.
+const ROOM_FOR_ICONS = 375;
+
 function timing(document: Document, today: Day): string | null {
   const { status, dueDate, settledOn } = document;
   const late = daysLate(document, today);
@@ -35,6 +38,8 @@ export function Headline({ view, actions }: { view: DocumentView; actions: MenuI
   const partPaid = isOwing(document) && document.paidMinor > 0;
   const label = partPaid ? 'Still owed' : 'Total';
   const amount = moneyFor(view)(partPaid ? balanceOf(document) : document.totalMinor);
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= ROOM_FOR_ICONS;
   const when = timing(document, today);
 
   return (
@@ -63,7 +68,7 @@ export function Headline({ view, actions }: { view: DocumentView; actions: MenuI
       {actions.length > 0 && (
         <Pair>
           {actions.map((action) => (
-            <Button key={action.label} {...action} look="tinted" />
+            <Button key={action.label} {...action} look="tinted" icon={roomy ? action.icon : undefined} />
           ))}
         </Pair>
       )}

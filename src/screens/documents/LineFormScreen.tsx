@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
@@ -34,13 +35,11 @@ export const LineFormScreen = withDocument<'LineForm'>('Line', LineForms);
 
 function LineForms({ view, route, navigation }: DocumentProps<'LineForm'>): ReactElement {
   const [added, setAdded] = useState(0);
-  const unfinished = view.document.choices?.unfinishedLine;
-  const unfinishedNewId = view.lines.some(({ id }) => id === unfinished?.id) ? undefined : unfinished?.id;
   return (
     <LineFields
       key={added}
       view={view}
-      lineId={added === 0 ? (route.params.lineId ?? unfinishedNewId) : undefined}
+      lineId={added === 0 ? route.params.lineId : undefined}
       optional={added > 0}
       onSaved={navigation.goBack}
       onAddAnother={() => setAdded(added + 1)}
@@ -85,19 +84,34 @@ function LineFields({ view, lineId, optional, onSaved, onAddAnother }: Props): R
   const { toast } = useFeedback();
   const save = useAction(saveLine);
   const keep = useAction(keepUnfinishedLine);
-  const problem = useAutosave(form, (sofar) => keep(document.id, id, sofar));
+  const navigation = useNavigation();
+  const finished = useRef(false);
+  // A pause that ends after Save or Back would store the line as unfinished again.
+  const problem = useAutosave(form, async (sofar) => {
+    if (!finished.current && navigation.isFocused()) await keep(document.id, id, sofar);
+  });
+
+  async function store(entry: LineEntry): Promise<void> {
+    finished.current = true;
+    try {
+      await save(document.id, id, entry);
+    } catch (error) {
+      finished.current = false;
+      throw error;
+    }
+  }
 
   async function finish(entry: LineEntry | null): Promise<void> {
-    if (entry !== null) await save(document.id, id, entry);
+    if (entry !== null) await store(entry);
     onSaved();
   }
 
-  const addAnother = form.handleSubmit(async (entry) => {
+  async function addAnother(entry: LineEntry | null): Promise<void> {
     if (entry === null) return form.setFocus('description');
-    await save(document.id, id, entry);
+    await store(entry);
     toast(`Line ${view.lines.length + 1} added`);
     onAddAnother();
-  });
+  }
 
   function fillFrom(line: LineEntry): void {
     const { qty, ...suggested } = lineForm(line, currency);
@@ -110,7 +124,9 @@ function LineFields({ view, lineId, optional, onSaved, onAddAnother }: Props): R
       <Fill>
         <LineTotal control={control} currency={currency} />
       </Fill>
-      {isNew && <Button look="plain" label="Save and add another" onPress={() => addAnother()} />}
+      {isNew && (
+        <Button look="plain" label="Save and add another" onPress={() => form.handleSubmit(addAnother)()} />
+      )}
     </Inline>
   );
   return (

@@ -55,7 +55,7 @@ export function LineRow({ view, line, onEdit }: Props): ReactElement {
     { label: 'Move down', icon: ArrowDown, to: at + 1, offered: at < last },
     { label: 'Move to bottom', icon: ArrowDownToLine, to: last, offered: at < last - 1 },
   ];
-  const edit = (): void => onEdit(line.id);
+  const edit = (): Promise<void> => onEdit(line.id);
   const actions: MenuItem[] = [
     { label: 'Edit', icon: Pencil, onPress: edit },
     ...moves

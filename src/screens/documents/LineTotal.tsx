@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
-import { Inline } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Refusal } from '@/domain/common/refusal';
 import { readAmount, readQuantity } from '@/domain/common/typed';
@@ -25,10 +25,13 @@ export function LineTotal({ control, currency }: { control: LineControl; currenc
   const [qty, price] = useWatch({ control, name: ['qty', 'price'] });
   const total = totalOf(qty, price, currency);
   return (
-    <Inline accessible role="group" aria-label={`Line total: ${total}`}>
+    <View accessible role="group" aria-label={`Line total: ${total}`}>
+      <Text variant="small" tone="quiet">
+        Line total
+      </Text>
       <Text variant="heading" figures>
         {total}
       </Text>
-    </Inline>
+    </View>
   );
 }

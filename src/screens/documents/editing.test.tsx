@@ -4,7 +4,18 @@ import { documents } from '@/data/documents/tables';
 import { loadDocument } from '@/features/documents/view';
 import { addDraft, addInvoice, documentOf, line, type DocumentOptions } from '@testing/documents';
 import { chooseAction, openDocument, openJob } from '@testing/documentScreens';
-import { doubleTap, launch, pickDay, relaunch, see, seeNo, seeValue, tap, type } from '@testing/phone';
+import {
+  control,
+  doubleTap,
+  launch,
+  pickDay,
+  relaunch,
+  see,
+  seeNo,
+  seeValue,
+  tap,
+  type,
+} from '@testing/phone';
 import { addJob, servicesFor, VAT_REGISTERED } from '@testing/services';
 
 async function openDraft(options?: DocumentOptions, business: object = VAT_REGISTERED) {
@@ -67,6 +78,11 @@ it('keeps a half-typed line through a kill, and forgets one that is given up', a
 
   await relaunch(services);
   await openDocument('Draft invoice');
+  for (const wouldLoseIt of ['Mark sent', /^Brickwork, /]) {
+    await tap(wouldLoseIt);
+    await see('Drop the unfinished line?');
+    await tap('Cancel');
+  }
   await tap('Carry on');
   await seeValue('Description', 'Take down the chim');
   await tap('Back');
@@ -74,6 +90,19 @@ it('keeps a half-typed line through a kill, and forgets one that is given up', a
   await see('Add line');
   await seeNo('Carry on');
   expect(await unfinished()).toBeUndefined();
+});
+
+it('does not keep a line as unfinished while it is being saved', async () => {
+  const { services, saved } = await openDraft();
+  await tap('Add line');
+  await control('Save line');
+  // The save waits its turn for longer than the pause after which typing is kept.
+  void services.records.read(() => new Promise((resolve) => setTimeout(resolve, 1500)));
+  await type('Description', 'Sand');
+  await type('Unit price', '40');
+  await tap('Save and add another');
+  await see('Line 2 added');
+  expect((await saved()).document.choices?.unfinishedLine).toBeUndefined();
 });
 
 it('saves notes as they are typed, and says when it could not', async () => {

@@ -14,6 +14,8 @@ import { sendDocument } from '@/features/documents/sending';
 import { moneyFor } from '@/features/documents/view';
 import { formatDay } from '@/lib/common/format';
 
+import { DROP_UNFINISHED_LINE } from './useLineEditor';
+
 export const CIS_EXPLAINED =
   'A contractor keeps back part of your labour and pays it to HMRC for you, but a homeowner never does.';
 
@@ -48,6 +50,7 @@ export function useIssuing(view: DocumentView): Record<'send' | 'markSent', () =
       return false;
     }
     if (document.status === 'draft') refuseIf(whyNotIssue(view, moneyFor(view)));
+    if (document.choices?.unfinishedLine && !(await ask(DROP_UNFINISHED_LINE))) return false;
     if (!hasStaleDate(document, today)) return true;
     const answer = await ask({
       title: 'Date it today?',
