@@ -1,12 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomClearance } from '@/components/Screen';
 import { EmptyState, type EmptyStateProps } from '@/components/states/EmptyState';
 import { useLoaded, type QueryState } from '@/components/states/Loaded';
 import { size, space } from '@/theme/metrics';
+
+import { Cell, ItemCount } from './Cell';
 
 interface ListProps<Item> {
   items: readonly Item[];
@@ -18,6 +20,8 @@ interface ListProps<Item> {
   header?: ReactNode;
   whenEmpty?: ReactElement;
   onNearEnd?: () => void;
+  /** What it lists, such as a search. When that changes, it goes back to its top. */
+  subject?: string;
 }
 
 // FlashList would otherwise keep a row that is added at the top out of sight.
@@ -32,27 +36,40 @@ export function List<Item>({
   header,
   whenEmpty,
   onNearEnd,
+  subject,
 }: ListProps<Item>): ReactElement {
   const paddingBottom = useBottomClearance();
+  const list = useRef<FlashListRef<Item>>(null);
+  const count = useRef(items.length);
+  useLayoutEffect(() => {
+    count.current = items.length;
+  }, [items.length]);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
+
   return (
-    <FlashList
-      data={items}
-      keyExtractor={keyOf}
-      getItemType={kindOf}
-      renderItem={({ item }) => <View style={styles.item}>{render(item)}</View>}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListEmptyComponent={whenEmpty}
-      onEndReached={onNearEnd}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: size.gutter, paddingBottom }}
-    />
+    <ItemCount value={count}>
+      <FlashList
+        ref={list}
+        CellRendererComponent={Cell}
+        data={items}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        renderItem={({ item }) => <View style={styles.item}>{render(item)}</View>}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={whenEmpty}
+        onEndReached={onNearEnd}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={STAY_AT_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: size.gutter, paddingBottom }}
+      />
+    </ItemCount>
   );
 }
 
 export interface PagedQuery<Row> extends QueryState<{ pages: Row[][] }> {
+  originalArgs?: unknown;
   hasNextPage: boolean;
   fetchNextPage: () => unknown;
 }
@@ -94,6 +111,7 @@ export function PagedList<Row extends { id: string }>({
         typeof item === 'string' ? <View style={styles.heading}>{groups?.render(item)}</View> : render(item)
       }
       header={header}
+      subject={JSON.stringify(query.originalArgs)}
       whenEmpty={'instead' in state ? state.instead : <EmptyState {...(filtered ? NO_MATCH : empty)} />}
       onNearEnd={() => query.hasNextPage && query.fetchNextPage()}
     />
