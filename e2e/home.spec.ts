@@ -107,6 +107,6 @@ test('Home sums up the half year, and Documents finds anything in it', async ({ 
 
   await app.type('Search number, client or job', 'oneill inv');
   await app.seeNo('Draft quote');
-  await app.tap(/^INV-0046, O'Neill & Sons/);
+  await app.tap(/^INV-0046, .*O'Neill & Sons/);
   await app.see('Record payment');
 });

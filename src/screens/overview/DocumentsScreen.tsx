@@ -46,6 +46,11 @@ export function DocumentsScreen({ route }: RouteProps<'Documents'>): ReactElemen
   const actionsFor = useDocumentActions();
   const filters = optionsFrom(FILTER_LABELS).filter(({ value }) => filterSuits(value, type));
 
+  // Another search or filter is another list, which starts at its top. The old one stays until its rows arrive.
+  const askedFor = `${type} ${filter} ${search}`;
+  const [shownFor, setShownFor] = useState(askedFor);
+  if (documents.currentData !== undefined && shownFor !== askedFor) setShownFor(askedFor);
+
   function changeType(next: DocumentType | null): void {
     setType(next);
     if (filter !== null && !filterSuits(filter, next)) setFilter(null);
@@ -72,8 +77,7 @@ export function DocumentsScreen({ route }: RouteProps<'Documents'>): ReactElemen
       }
     >
       <PagedList
-        // Another search or filter is another list, which starts at its top.
-        key={`${type} ${filter} ${search}`}
+        key={shownFor}
         query={documents}
         header={search === '' && isTile(filter) && <FilterTotal tile={filter} />}
         groups={MONTHS}
