@@ -44,7 +44,7 @@ export async function exportedRows(services: TestServices, dataSet: DataSet, per
 }
 
 /** A page's words, with single spaces between them. */
-export const wordsOn = (html: string) =>
+const wordsOn = (html: string) =>
   html
     .replace(/<head>.*<\/head>/s, '')
     .replace(/<[^>]+>/g, ' ')

@@ -15,7 +15,7 @@ import type { Services } from '@/store/services';
 import { exportPath, headingFor } from './actions';
 import { loadExpenses, loadIncome, loadInvoices, loadMileage } from './load';
 
-export interface AccountantZip {
+interface AccountantZip {
   path: StoredPath;
   missingPhotos: number;
 }

@@ -42,7 +42,7 @@ export function PeriodChooser({ period: { kind, year, quarter }, onChange }: Pro
           <Chips label="Kind of year" options={optionsFrom(YEAR_LABELS)} value={kind} onChange={changeKind} />
         )}
         <Chips
-          label="Year"
+          label={YEAR_LABELS[kind]}
           options={years.map((value) => ({ value, label: formatPeriod(periodOf(kind, value)) }))}
           value={year}
           onChange={(value) => onChange(periodOf(kind, value, quarter))}

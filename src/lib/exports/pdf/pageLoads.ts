@@ -4,10 +4,10 @@
 const ROOM_MM = 224;
 const LINE_MM = 4.05;
 const PADDING_MM = 2.2;
-// Generous, since words wrap early. A wrong guess only moves a page break.
-const CHARACTER_MM = 1.5;
+// Generous, since words wrap early. Too low a guess lets a table spill on to a page with no headings.
+const CHARACTER_MM = 1.6;
 
-export interface Cell {
+interface Cell {
   widthMm: number;
   paragraphs: readonly string[];
 }

@@ -11,7 +11,7 @@ import { incomeNotes } from './income';
 import { mileageByVehicle } from './mileage';
 import { notes, sheet, type Heading } from './sheet';
 
-export interface PhotoCount {
+interface PhotoCount {
   included: number;
   missing: number;
 }
