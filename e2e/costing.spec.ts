@@ -1,3 +1,9 @@
+import { makeBackup } from '@/features/backup/backUp';
+import { unwatched } from '@testing/backup';
+import { addLabour } from '@testing/costing';
+import { removeScratchFolders } from '@testing/scratch';
+import { addJob, servicesFor } from '@testing/services';
+
 import type { App } from './support/App';
 import { issue, recordPayment } from './support/documentSteps';
 import { expect, test } from './support/fixture';
@@ -230,4 +236,32 @@ test('check 12: a job with a sent invoice cannot be deleted, and archiving is of
   await app.type('Search jobs', 'mill hill');
   await app.seeNo('Kitchen extension');
   await app.see('Garden wall and steps');
+});
+
+test('a job with 2,000 rows draws only those in view, down to the last', async ({ app }) => {
+  test.slow();
+  const services = await servicesFor();
+  const jobId = await addJob(services);
+  for (let row = 1; row <= 2000; row++) await addLabour(services, jobId, { description: `Shift ${row}` });
+  const backup = services.files.onDisk(await makeBackup(services, unwatched));
+  await app.open();
+  await app.tap('Restore from a backup');
+  await app.chooseFiles(backup, () => app.tap('Choose backup file'));
+  await app.tap('Restore this backup');
+  await app.tap('Confirm numbers');
+  removeScratchFolders();
+
+  await app.tap('Jobs');
+  await app.tap(/^Kitchen extension, /);
+  await app.see('Costs: £400,000.00');
+  await app.inspect('job-large');
+  await app.tap('See all 2,000 in Labour');
+  await app.control(/^Shift 1995, /).hover();
+  const drawn = app.page.locator('[aria-label^="Shift "]');
+  let most = 0;
+  while ((await app.page.getByText('Shift 1', { exact: true }).count()) === 0) {
+    await app.page.mouse.wheel(0, 3000);
+    most = Math.max(most, await drawn.count());
+  }
+  expect(most).toBeLessThan(100);
 });

@@ -8,6 +8,9 @@ import type { LabourEntry } from '@/domain/costing/types';
 import { eachOf } from './fragments';
 import { labourEntries as labour } from './tables';
 
+// A repeated day's rows are made within one millisecond.
+const ENTRY_ORDER = sql`rowid`;
+
 export class LabourRepo {
   constructor(private readonly db: Database) {}
 
@@ -21,7 +24,7 @@ export class LabourRepo {
       .select()
       .from(labour)
       .where(eq(labour.jobId, jobId))
-      .orderBy(desc(labour.date), desc(labour.createdAt))
+      .orderBy(desc(labour.date), desc(labour.createdAt), desc(ENTRY_ORDER))
       .limit(limit)
       .offset(offset);
   }
@@ -33,7 +36,7 @@ export class LabourRepo {
       .select({ id, date, description, hours, rateMinor })
       .from(labour)
       .where(and(eq(labour.jobId, jobId), eq(labour.chargeable, true)))
-      .orderBy(labour.date, labour.createdAt);
+      .orderBy(labour.date, labour.createdAt, ENTRY_ORDER);
   }
 
   /** The rows of that day, and of the last day worked before it. */
@@ -46,7 +49,7 @@ export class LabourRepo {
       .select()
       .from(labour)
       .where(and(eq(labour.jobId, jobId), sql`${labour.date} in (${day}, ${dayBefore})`))
-      .orderBy(labour.date, labour.createdAt);
+      .orderBy(labour.date, labour.createdAt, ENTRY_ORDER);
   }
 
   /** On that job, or on any when it is null. */

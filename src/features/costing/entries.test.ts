@@ -55,7 +55,11 @@ it('repeats all of the last day worked, once', async () => {
   });
   await addLabour(services, jobId, { date: '2027-01-09', description: 'Planned' });
 
+  jest.spyOn(services.clock, 'now').mockReturnValue('2027-01-06T13:00:00.000Z');
   const ids = await repeatLastDay(services, jobId);
+  expect((await loadJobOverview(services, jobId)).latest.labour.slice(1, 3).map(({ id }) => id)).toEqual(
+    [...ids].reverse(),
+  );
   expect(await Promise.all(ids.map((id) => loadLabour(services, id)))).toMatchObject([
     { date: '2027-01-06', description: 'Bricklaying', costMinor: 20000 },
     { date: '2027-01-06', description: 'Mate', costMinor: 12000, chargeable: false },

@@ -56,7 +56,7 @@ export function JobScreen({ route, navigation }: RouteProps<'Job'>): ReactElemen
                   label="Add to job"
                   onPress={addSomething}
                 />
-                {unpriced && <Button icon={quote.icon} label="Write a quote" onPress={quote.onPress} />}
+                {unpriced && <Button label="Write quote" onPress={quote.onPress} />}
               </Pair>
             }
           >

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
@@ -12,6 +13,7 @@ import type { JobStatus } from '@/domain/jobs/types';
 import { useMoney } from '@/features/business/queries';
 import type { CostedJob } from '@/features/costing/loaders';
 import { useCostedJobsInfiniteQuery } from '@/features/costing/queries';
+import { useJobsInfiniteQuery } from '@/features/jobs/queries';
 import { dotted } from '@/lib/common/format';
 import { JOB_STATUS_LABELS } from '@/lib/common/labels';
 import { marginInWords } from '@/lib/costing/words';
@@ -25,10 +27,14 @@ const FILTERS: Option<JobStatus | null>[] = [
   ...optionsFrom(JOB_STATUS_LABELS),
 ];
 
+const ALL_ARCHIVED = { title: 'No current jobs', message: 'Your other jobs are under Archived.' };
+
 export function JobsScreen({ navigation }: TabProps<'Jobs'>): ReactElement {
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<JobStatus | null>(null);
   const jobs = useCostedJobsInfiniteQuery({ search, status });
+  const noneCurrent = search === '' && status === null && jobs.currentData?.pages[0]?.length === 0;
+  const archived = useJobsInfiniteQuery(noneCurrent ? { search, status: 'archived' } : skipToken).currentData;
   const money = useMoney();
   const { menuFor } = useJobActions();
   const create = (): void => navigation.navigate('JobForm');
@@ -63,7 +69,11 @@ export function JobsScreen({ navigation }: TabProps<'Jobs'>): ReactElement {
       <PagedList
         query={jobs}
         render={render}
-        empty={{ ...NO_JOBS, action: { label: 'Create job', onPress: create } }}
+        empty={{
+          ...NO_JOBS,
+          ...(archived?.pages[0]?.length ? ALL_ARCHIVED : null),
+          action: { label: 'Create job', onPress: create },
+        }}
         filtered={search !== '' || status !== null}
       />
     </Screen>

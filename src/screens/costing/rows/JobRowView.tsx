@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/list/Row';
+import { Row, type RowProps } from '@/components/list/Row';
 import type { DocumentSummary } from '@/domain/documents/types';
 import type { ReceiptSummary } from '@/domain/receipts/types';
 import { useMoney } from '@/features/business/queries';
@@ -31,23 +31,23 @@ export function JobRowView({ row, grouped }: { row: JobRow; grouped?: boolean })
   }
 }
 
+/** Tells apart the menus of rows with one title, such as receipts from one supplier. */
+const withAmount = ({ title, amount }: RowProps): string => `${title}, ${amount}`;
+
 function ReceiptRow({ receipt, grouped }: { receipt: ReceiptSummary; grouped?: boolean }): ReactElement {
   const actionsFor = useReceiptActions();
-  return (
-    <Row
-      {...receiptRow({ ...receipt, jobName: null }, useMoney())}
-      {...actionsFor(receipt.id)}
-      grouped={grouped}
-    />
-  );
+  const row = receiptRow({ ...receipt, jobName: null }, useMoney());
+  return <Row {...row} menuTitle={withAmount(row)} {...actionsFor(receipt.id)} grouped={grouped} />;
 }
 
 function DocumentRow({ summary, grouped }: { summary: DocumentSummary; grouped?: boolean }): ReactElement {
   const navigation = useNavigation<Navigation>();
   const actionsFor = useDocumentActions();
+  const row = documentRow(summary, { money: useMoney(), today: useToday() });
   return (
     <Row
-      {...documentRow(summary, { money: useMoney(), today: useToday() })}
+      {...row}
+      menuTitle={summary.number ?? withAmount(row)}
       onPress={() => navigation.navigate('Document', { documentId: summary.id })}
       actions={actionsFor(summary)}
       grouped={grouped}
