@@ -72,7 +72,7 @@ test('the worked example, entered and read on the screens', async ({ app }) => {
 
   await app.open();
   await app.tap('Jobs');
-  await app.tap(/^Kitchen extension, Example Client.*60\.9% margin, £3,045\.00, Active$/s);
+  await app.tap(/^Kitchen extension, Example Client, 60\.9% margin, £3,045\.00, Active$/);
   for (const figure of [
     'Costs: £2,135.00',
     'VAT to claim back: £180.00',
@@ -224,7 +224,7 @@ test('check 12: a job with a sent invoice cannot be deleted, and archiving is of
 
   await app.open();
   await app.tap('Jobs');
-  await app.see(/^Garden wall and steps, .*Loss/s);
+  await app.see(/^Garden wall and steps, .*Loss/);
   await app.seeNo('Kitchen extension');
   await app.tap('Archived');
   await app.tap('Options for Kitchen extension');

@@ -6,7 +6,7 @@ import type { LabourDetails, LabourEntry, MaterialDetails, MaterialEntry } from 
 import type { Services } from '@/store/services';
 
 /** What undoing a delete needs: the row, and the lines that were made from it. */
-export interface Deleted<Entry> {
+interface Deleted<Entry> {
   entry: Entry;
   lineIds: Id[];
 }

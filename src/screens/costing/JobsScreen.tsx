@@ -14,7 +14,6 @@ import { useMoney } from '@/features/business/queries';
 import type { CostedJob } from '@/features/costing/loaders';
 import { useCostedJobsInfiniteQuery } from '@/features/costing/queries';
 import { useJobsInfiniteQuery } from '@/features/jobs/queries';
-import { dotted } from '@/lib/common/format';
 import { JOB_STATUS_LABELS } from '@/lib/common/labels';
 import { marginInWords } from '@/lib/costing/words';
 import type { TabProps } from '@/navigation/types';
@@ -40,11 +39,15 @@ export function JobsScreen({ navigation }: TabProps<'Jobs'>): ReactElement {
   const create = (): void => navigation.navigate('JobForm');
 
   function render(job: CostedJob): ReactElement {
-    const { amountMinor } = leadingMargin(job.figures);
+    const { amountMinor, percent } = leadingMargin(job.figures);
     return (
       <Row
         title={job.name}
-        detail={`${dotted(job.clientName)}\n${marginInWords(job.figures)}`}
+        detail={job.clientName}
+        note={{
+          text: marginInWords(job.figures),
+          tone: amountMinor < 0 ? 'danger' : percent === null ? 'quiet' : 'primary',
+        }}
         amount={money(amountMinor)}
         amountTone={amountMinor < 0 ? 'danger' : undefined}
         pill={jobStatusPill(job.status)}

@@ -15,7 +15,7 @@ it('shows the worked example on the list and the job, and the sum behind the mar
   await addWorkedExample(services);
   await launch(services);
   await tap('Jobs');
-  await tap(/^Kitchen extension, Example Client\s60\.9% margin, £3,045\.00, Active$/);
+  await tap(/^Kitchen extension, Example Client, 60\.9% margin, £3,045\.00, Active$/);
   await see('Margin %: 60.9%');
   await see('Costs: £2,135.00');
   await see('VAT to claim back: £180.00');
