@@ -133,22 +133,24 @@ function TaxSwitches({ view }: Props): ReactElement | null {
   if (!offersCis(view) && !offersReverseCharge(view)) return null;
   return (
     <Card>
-      {offersCis(view) && (
-        <Toggle
-          label="Client deducts CIS"
-          hint={CIS_EXPLAINED}
-          value={cisRate !== null}
-          onChange={(deductsCis) => setTax(id, { deductsCis })}
-        />
-      )}
-      {offersReverseCharge(view) && (
-        <Toggle
-          label="VAT reverse charge"
-          hint="A VAT-registered contractor pays this VAT to HMRC instead of to you, but a homeowner never does."
-          value={reverseCharge}
-          onChange={(on) => setTax(id, { reverseCharge: on })}
-        />
-      )}
+      <Column>
+        {offersCis(view) && (
+          <Toggle
+            label="Client deducts CIS"
+            hint={CIS_EXPLAINED}
+            value={cisRate !== null}
+            onChange={(deductsCis) => setTax(id, { deductsCis })}
+          />
+        )}
+        {offersReverseCharge(view) && (
+          <Toggle
+            label="VAT reverse charge"
+            hint="A VAT-registered contractor pays this VAT to HMRC instead of to you, but a homeowner never does."
+            value={reverseCharge}
+            onChange={(on) => setTax(id, { reverseCharge: on })}
+          />
+        )}
+      </Column>
     </Card>
   );
 }
