@@ -47,7 +47,16 @@ it('agrees with a plain scan on rows, pages and month totals, after any saves, e
     onJob: fc.boolean(),
     details: fc.record({
       supplier: words,
-      date: fc.constantFrom('2026-11-30', '2026-12-01', '2026-12-31', '2027-01-01'),
+      date: fc.constantFrom(
+        '2026-06-15',
+        '2026-07-15',
+        '2026-08-15',
+        '2026-10-01',
+        '2026-11-30',
+        '2026-12-01',
+        '2026-12-31',
+        '2027-01-01',
+      ),
       totalMinor: fc.nat(10_000),
       category: fc.constantFrom(...CATEGORIES.slice(0, 2)),
       isRefund: fc.boolean(),
@@ -59,7 +68,7 @@ it('agrees with a plain scan on rows, pages and month totals, after any saves, e
       const job = await addJob(services);
       // So that the receipts below straddle two blocks of the index.
       await services.connection.exec(
-        "INSERT INTO receipts (rowid, id, supplier, date, total_minor, tax_minor, category, is_refund, tax_reclaimable, created_at) VALUES (123, 'first', '', '2026-12-02', 1, 0, 'other', 0, 0, '')",
+        "INSERT INTO receipts (rowid, id, supplier, date, total_minor, tax_minor, category, is_refund, tax_reclaimable, created_at) VALUES (507, 'first', '', '2026-12-02', 1, 0, 'other', 0, 0, '')",
       );
       for (const { id, remove, onJob, details } of steps) {
         await saveReceipt(services, id, receiptDetails(services, { ...details, jobId: onJob ? job : null }));

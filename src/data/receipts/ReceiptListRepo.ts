@@ -1,6 +1,6 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
-import { total, type Database } from '@/data/common/sql';
+import { total, within, type Database } from '@/data/common/sql';
 import { jobs } from '@/data/jobs/tables';
 import { monthOf } from '@/domain/common/days';
 import type { Minor, Month, Page } from '@/domain/common/types';
@@ -8,16 +8,18 @@ import type { ListedReceipt, ReceiptFilter } from '@/domain/receipts/types';
 import { wordStartsOf } from '@/domain/receipts/words';
 
 import { receiptMonths, receipts } from './tables';
-import { rowid, rowidsWithWords } from './WordIndex';
+import { blockOf, rowid, WordIndex } from './WordIndex';
 
 const { id, supplier, date, totalMinor, category, isRefund, imageUri, createdAt } = receipts;
 const ROW = { id, supplier, date, totalMinor, category, isRefund, imageUri, jobName: jobs.name };
 const NEWEST_FIRST = sql`${date} desc, ${createdAt} desc`;
 const SPENT = total(sql`iif(${isRefund}, -1, 1) * ${totalMinor}`);
 
-// The statements below call their row of `receipt_months` "m".
-const MONTH = sql`m.month`;
-const IN_MONTH = sql`${date} between m.month || '-01' and m.month || '-31'`;
+// A search that has not filled its page looks this many times further back.
+const WIDENING = 4;
+
+type Row = Omit<ListedReceipt, 'monthTotalMinor'>;
+type MonthTotal = [month: Month, spent: Minor];
 
 /** The filter apart from its search, or undefined when that lets every receipt through. */
 function chosenBy(filter: ReceiptFilter): SQL | undefined {
@@ -29,52 +31,99 @@ function chosenBy(filter: ReceiptFilter): SQL | undefined {
   );
 }
 
-const chosenInMonth = (chosen: SQL): SQL =>
-  sql`select ${rowid} from ${receipts} where ${chosen} and ${IN_MONTH}`;
-
-function matchesInMonth(starts: string[], chosen: SQL | undefined): SQL {
-  const sets = [rowidsWithWords(starts, MONTH)];
-  if (chosen) sets.push(chosenInMonth(chosen));
-  // A block can hold other months' receipts too.
-  return sql`${rowid} in (${sql.join(sets, sql` intersect `)}) and substr(${date}, 1, 7) = m.month`;
+function withTotals(rows: Row[], totals: MonthTotal[]): ListedReceipt[] {
+  const spent = new Map(totals);
+  return rows.map((row) => ({ ...row, monthTotalMinor: spent.get(monthOf(row.date)) ?? 0 }));
 }
 
-function rowidsOnPage(starts: string[], chosen: SQL | undefined, { limit, offset }: Page): SQL {
-  const page = sql`${NEWEST_FIRST} limit ${limit} offset ${offset}`;
-  if (starts.length === 0)
-    return sql`select ${rowid} from ${receipts} where ${chosen ?? sql`1`} order by ${page}`;
-  // A job's receipts lie in a few months, and the rest are passed over.
-  const mayMatch = chosen ? sql`(select exists (${chosenInMonth(chosen)}))` : sql`1`;
-  return sql`select ${rowid} from ${receiptMonths} m cross join ${receipts}
-    where ${mayMatch} and ${matchesInMonth(starts, chosen)} order by m.month desc, ${page}`;
-}
-
-function monthTotal(starts: string[], chosen: SQL | undefined): SQL {
-  const passing = starts.length > 0 ? matchesInMonth(starts, chosen) : chosen && and(chosen, IN_MONTH);
-  return passing ? sql`(select ${SPENT} from ${receipts} where ${passing})` : sql`m.spent_minor`;
-}
+/** The plus has SQLite fetch these few rows, and not go through every date. */
+const among = (rowids: number[], since: Month): SQL =>
+  sql`${rowid} in (select value from json_each(${JSON.stringify(rowids)})) and +${date} >= ${since}`;
 
 export class ReceiptListRepo {
-  constructor(private readonly db: Database) {}
+  private readonly words: WordIndex;
+
+  constructor(private readonly db: Database) {
+    this.words = new WordIndex(db);
+  }
 
   /** Newest first. */
-  async list(filter: ReceiptFilter, page: Page): Promise<ListedReceipt[]> {
+  list(filter: ReceiptFilter, page: Page): Promise<ListedReceipt[]> {
     const starts = wordStartsOf(filter.search);
-    const chosen = chosenBy(filter);
-    const rows = await this.db
+    return starts.length === 0
+      ? this.browse(chosenBy(filter), page)
+      : this.search(starts, chosenBy(filter), page);
+  }
+
+  private rowsOn({ limit, offset }: Page, passing: SQL = sql`1`): Promise<Row[]> {
+    const onPage = sql`select ${rowid} from ${receipts} where ${passing} order by ${NEWEST_FIRST} limit ${limit} offset ${offset}`;
+    return this.db
       .select(ROW)
       .from(receipts)
       .leftJoin(jobs, eq(jobs.id, receipts.jobId))
-      .where(sql`${rowid} in (${rowidsOnPage(starts, chosen, page)})`)
+      .where(sql`${rowid} in (${onPage})`)
       .orderBy(NEWEST_FIRST);
-    if (rows.length === 0) return [];
+  }
 
+  private async browse(chosen: SQL | undefined, page: Page): Promise<ListedReceipt[]> {
+    const rows = await this.rowsOn(page, chosen);
+    const spent = chosen
+      ? sql`(select ${SPENT} from ${receipts} where ${chosen} and ${date} between m.month || '-01' and m.month || '-31')`
+      : sql`m.spent_minor`;
     const months = JSON.stringify(rows.map((row) => monthOf(row.date)));
-    const totals = new Map(
-      await this.db.values<[Month, Minor]>(sql`
-        select m.month, ${monthTotal(starts, chosen)} from ${receiptMonths} m
-        where m.month in (select value from json_each(${months}))`),
+    const totals = await this.db.values<MonthTotal>(
+      sql`select m.month, ${spent} from ${receiptMonths} m where m.month in (select value from json_each(${months}))`,
     );
-    return rows.map((row) => ({ ...row, monthTotalMinor: totals.get(monthOf(row.date)) ?? 0 }));
+    return withTotals(rows, totals);
+  }
+
+  /** Works back through whole months, so that their totals are complete, until the page is full. */
+  private async search(starts: string[], chosen: SQL | undefined, page: Page): Promise<ListedReceipt[]> {
+    const months = (
+      await this.db.values<[Month]>(sql`select month from ${receiptMonths} order by month desc`)
+    ).flat();
+    const wanted = page.offset + page.limit;
+    const blocksSeen = new Set<number>();
+    let matches: number[] = [];
+
+    for (let done = 0, step = 1; done < months.length; done += step, step *= WIDENING) {
+      const span = months.slice(done, done + step);
+      const [newest, oldest] = [span[0] ?? '', span[span.length - 1] ?? ''];
+      matches = matches.concat(await this.matchesIn(oldest, newest, starts, chosen, blocksSeen));
+      const isLast = done + step >= months.length;
+      if (matches.length < (isLast ? 1 : wanted)) continue;
+
+      const found = await this.db.values<[Month, Minor, number]>(
+        sql`select substr(${date}, 1, 7), ${SPENT}, count(*) from ${receipts} where ${among(matches, oldest)} group by 1`,
+      );
+      if (isLast || found.reduce((count, [, , inMonth]) => count + inMonth, 0) >= wanted) {
+        return withTotals(
+          await this.rowsOn(page, among(matches, oldest)),
+          found.map(([month, spent]) => [month, spent]),
+        );
+      }
+    }
+    return [];
+  }
+
+  /** Every match in those months. With no filter, older ones that share their blocks come too. */
+  private async matchesIn(
+    from: Month,
+    to: Month,
+    starts: string[],
+    chosen: SQL | undefined,
+    blocksSeen: Set<number>,
+  ): Promise<number[]> {
+    if (chosen === undefined) {
+      const blocks = (await this.words.blocksIn(from, to)).filter((block) => !blocksSeen.has(block));
+      blocks.forEach((block) => blocksSeen.add(block));
+      return this.words.rowidsWith(starts, blocks);
+    }
+    const [row] = await this.db.values<[string]>(
+      sql`select json_group_array(${rowid}) from ${receipts} where ${chosen} and ${within(date, { from: `${from}-01`, to: `${to}-31` })}`,
+    );
+    const allowed = new Set(JSON.parse(row?.[0] ?? '[]') as number[]);
+    const blocks = [...new Set([...allowed].map(blockOf))];
+    return (await this.words.rowidsWith(starts, blocks)).filter((match) => allowed.has(match));
   }
 }

@@ -32,7 +32,7 @@ export const receiptBlocks = sqliteTable('receipt_blocks', {
   block: integer().notNull(),
 });
 
-/** Which of a block's receipts hold a word, as their places in the block, each followed by a comma. */
+/** Which of a block's receipts hold a word, as one character for the place of each. */
 export const receiptWords = sqliteTable('receipt_words', {
   block: integer().notNull(),
   word: text().notNull(),

@@ -2,7 +2,7 @@
 const COUNT_NEW = `
   INSERT INTO receipt_months VALUES (substr(new.date, 1, 7), iif(new.is_refund, -1, 1) * new.total_minor)
     ON CONFLICT DO UPDATE SET spent_minor = spent_minor + excluded.spent_minor;
-  INSERT INTO receipt_blocks VALUES (substr(new.date, 1, 7), new.rowid / 128) ON CONFLICT DO NOTHING;
+  INSERT INTO receipt_blocks VALUES (substr(new.date, 1, 7), new.rowid / 512) ON CONFLICT DO NOTHING;
   DELETE FROM loose_photos WHERE path = new.image_uri;`;
 
 const FORGET_OLD = `
