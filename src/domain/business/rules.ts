@@ -43,6 +43,12 @@ export function withLocalRules<Profile extends BusinessProfile>(profile: Profile
   return { ...profile, cisEnabled: profile.cisEnabled && followsUkRules(profile.currency) };
 }
 
+const BEARS_ON_TAX = ['currency', 'vatRegistered', 'defaultTaxRate', 'cisEnabled', 'cisRate'] as const;
+
+export function taxedAlike(one: BusinessProfile, other: BusinessProfile): boolean {
+  return BEARS_ON_TAX.every((setting) => one[setting] === other[setting]);
+}
+
 /** A business's own details, without its counters and saved wording. */
 export function profileOf(business: Business): BusinessProfile {
   const {

@@ -1,4 +1,4 @@
-import { NEW_BUSINESS, whyCounterCannotChange, withLocalRules } from '@/domain/business/rules';
+import { NEW_BUSINESS, taxedAlike, whyCounterCannotChange, withLocalRules } from '@/domain/business/rules';
 import type { BusinessProfile, Numbering, SavedWording } from '@/domain/business/types';
 import { Refusal, refuseIf } from '@/domain/common/refusal';
 import type { StoredPath } from '@/domain/common/types';
@@ -16,7 +16,7 @@ export function saveProfile({ records }: Services, profile: BusinessProfile): Pr
       );
     }
     await business.save(withLocalRules({ ...(saved ?? NEW_BUSINESS), ...profile }));
-    await refreshDrafts(repos);
+    if (saved && !taxedAlike(saved, profile)) await refreshDrafts(repos);
   });
 }
 
