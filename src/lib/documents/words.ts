@@ -11,7 +11,13 @@ export function lateness(days: number): string {
   return `${counted(days, 'day')} late`;
 }
 
-/** `12.5 m² × £50.00`. */
-export function lineSum({ qty, unit, unitPriceMinor }: LineEntry, money: (amount: Minor) => string): string {
-  return `${`${formatNumber(qty)} ${unit}`.trim()} × ${money(unitPriceMinor)}`;
+/** The app's own `hour` and `day` agree with the quantity. Any other unit stays as it was typed. */
+export function unitOf({ qty, unit }: Pick<LineEntry, 'qty' | 'unit'>): string {
+  return qty !== '1' && (unit === 'hour' || unit === 'day') ? `${unit}s` : unit;
+}
+
+/** `12.5 m² × £50.00`, `8 hours × £27.50` or `10 × £4.00`. */
+export function lineSum(line: LineEntry, money: (amount: Minor) => string): string {
+  const unit = line.unit === 'each' ? '' : unitOf(line);
+  return `${`${formatNumber(line.qty)} ${unit}`.trim()} × ${money(line.unitPriceMinor)}`;
 }

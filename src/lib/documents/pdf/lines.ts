@@ -3,6 +3,7 @@ import type { LineItem, PrintableDocument } from '@/domain/documents/types';
 import { formatNumber } from '@/lib/common/format';
 import { html, type Html } from '@/lib/common/html';
 import { LINE_KIND_LABELS } from '@/lib/common/labels';
+import { unitOf } from '@/lib/documents/words';
 import { asTyped } from '@/lib/common/page';
 
 import { taxWord, type Money } from './money';
@@ -25,7 +26,7 @@ export function linesTable({ document, parties, lines }: PrintableDocument, mone
       <td class="description">${asTyped(line.description)}</td>
       ${showsKind && html`<td class="quiet">${LINE_KIND_LABELS[line.kind]}</td>`}
       <td class="figure">${formatNumber(line.qty)}</td>
-      ${hasUnits && html`<td class="unit"><div>${line.unit}</div></td>`}
+      ${hasUnits && html`<td class="unit"><div>${unitOf(line)}</div></td>`}
       <td class="figure">${money(line.unitPriceMinor)}</td>
       ${vatRegistered && html`<td class="figure">${line.taxable ? `${taxRate}%` : noTax}</td>`}
       <td class="figure amount">${money(line.amountMinor)}</td>
