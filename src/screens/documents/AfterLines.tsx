@@ -73,11 +73,11 @@ function Sums({ view }: Props): ReactElement {
         <SumLine label={`CIS deduction at ${cisRate}%`} value={money(-document.cisMinor)} />
       )}
       <SumLine total label="Total" value={money(document.totalMinor)} />
+      {paidMinor > 0 && <SumLine label="Paid so far" value={money(-paidMinor)} />}
+      {paidMinor > 0 && <SumLine total label="Balance" value={money(balanceOf(document))} />}
       {reverseCharge && (
         <SumLine label={`${tax} that the client pays to HMRC`} value={money(document.reverseChargeMinor)} />
       )}
-      {paidMinor > 0 && <SumLine label="Paid so far" value={money(-paidMinor)} />}
-      {paidMinor > 0 && <SumLine total label="Balance" value={money(balanceOf(document))} />}
     </Card>
   );
 }

@@ -21,7 +21,7 @@ export function DraftNotices({
   view: DocumentView;
   onResumeLine: EditLine;
 }): ReactElement {
-  const { document, original, business, lines } = view;
+  const { document, original, business, client, job, lines } = view;
   const navigation = useNavigation<Navigation>();
   const takeTodays = useAction(takeTodaysTax);
   const money = moneyFor(view);
@@ -54,6 +54,16 @@ export function DraftNotices({
       {document.type === 'invoice' && missing !== '' && (
         <Notice action={{ label: 'Add to profile', onPress: () => navigation.navigate('Profile') }}>
           {`An invoice should show your ${missing}.`}
+        </Notice>
+      )}
+      {document.type === 'invoice' && client.address === '' && job.siteAddress === '' && (
+        <Notice
+          action={{
+            label: 'Add address',
+            onPress: () => navigation.navigate('ClientForm', { clientId: client.id }),
+          }}
+        >
+          An invoice should show your client’s address.
         </Notice>
       )}
     </>

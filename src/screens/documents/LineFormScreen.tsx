@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { optionsFrom } from '@/components/Chips';
@@ -10,7 +11,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { AmountField, NumberField } from '@/components/form/NumberField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
-import { Fill, Inline } from '@/components/Layout';
+import { Inline } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Pair } from '@/components/Pair';
 import { readQuantity } from '@/domain/common/typed';
@@ -120,10 +121,8 @@ function LineFields({ view, lineId, optional, onSaved, onAddAnother }: Props): R
   }
 
   const summary = (
-    <Inline>
-      <Fill>
-        <LineTotal control={control} currency={currency} />
-      </Fill>
+    <Inline spread style={styles.summary}>
+      <LineTotal control={control} currency={currency} />
       {isNew && (
         <Button look="plain" label="Save and add another" onPress={() => form.handleSubmit(addAnother)()} />
       )}
@@ -170,3 +169,6 @@ function LineFields({ view, lineId, optional, onSaved, onAddAnother }: Props): R
     </FormScreen>
   );
 }
+
+// The button drops to its own line before the total would break in two.
+const styles = StyleSheet.create({ summary: { flexWrap: 'wrap', rowGap: 0 } });

@@ -42,6 +42,8 @@ export function documentRow(
     detail: owing
       ? dotted(due, clientName, jobName)
       : dotted(clientName, jobName, formatDay(summary.issueDate)),
+    // The amount beside "Part paid" could otherwise be read as what was paid.
+    note: owing && summary.paidMinor > 0 ? { text: `${money(summary.paidMinor)} paid so far` } : undefined,
     amount: money(owing ? balanceOf(summary) : summary.totalMinor),
     amountTone: status === 'void' || status === 'declined' ? 'quiet' : 'text',
     pill: statusPill(status),

@@ -16,7 +16,7 @@ import {
   tap,
   type,
 } from '@testing/phone';
-import { addJob, servicesFor, VAT_REGISTERED } from '@testing/services';
+import { addClient, addJob, servicesFor, VAT_REGISTERED } from '@testing/services';
 
 async function openDraft(options?: DocumentOptions, business: object = VAT_REGISTERED) {
   const services = await servicesFor(business);
@@ -216,4 +216,28 @@ it('duplicates to another job', async () => {
   await see('Example Client · Garden wall');
   await see('Total: £500.00');
   expect((await documentOf(services, id)).status).toBe('sent');
+});
+
+it('does not go back to a draft that was deleted from its job', async () => {
+  await openDraft();
+  await chooseAction('Open the job');
+  await tap(/^Options for Draft invoice/);
+  await tap('Delete');
+  await see('Draft deleted');
+  await tap('Back');
+  await see(/^Search number/);
+  await seeNo('Add line');
+});
+
+it('asks for the client’s address when an invoice would show none', async () => {
+  const services = await servicesFor();
+  const clientId = await addClient(services, { address: '' });
+  await addDraft(services, 'invoice', { jobId: await addJob(services, { clientId, siteAddress: '' }) });
+  await launch(services);
+  await openDocument('Draft invoice');
+  await tap('Add address');
+  await type('Address', '4 Depot Road');
+  await tap('Save client');
+  await see('Add line');
+  await seeNo('Add address');
 });

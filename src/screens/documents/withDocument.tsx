@@ -1,4 +1,5 @@
-import type { ComponentType } from 'react';
+import { StackActions, useIsFocused } from '@react-navigation/native';
+import { useEffect, type ComponentType } from 'react';
 
 import { Loaded } from '@/components/states/Loaded';
 import type { DocumentView } from '@/domain/documents/types';
@@ -15,8 +16,19 @@ export function withDocument<Name extends keyof DocumentRoutes>(
 ): ComponentType<RouteProps<Name>> {
   return function WithDocument(props) {
     const { documentId } = props.route.params as DocumentRoutes[Name];
+    const { navigation, route } = props as RouteProps<keyof DocumentRoutes>;
+    const query = useDocumentQuery(documentId);
+
+    // A draft can be deleted from a screen above its own, and Back must not lead to it.
+    const isLeftBehind =
+      !useIsFocused() && query.error !== undefined && 'refused' in query.error && query.error.refused;
+    useEffect(() => {
+      if (!isLeftBehind) return;
+      navigation.dispatch(({ key }) => ({ ...StackActions.pop(), source: route.key, target: key }));
+    }, [isLeftBehind, navigation, route.key]);
+
     return (
-      <Loaded query={useDocumentQuery(documentId)} screenTitle={title}>
+      <Loaded query={query} screenTitle={title}>
         {(view) => <Page key={view.document.id} {...props} view={view} />}
       </Loaded>
     );
