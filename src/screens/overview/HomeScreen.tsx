@@ -39,8 +39,17 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
           <>
             <Owed amount={outstanding(home.tallies)} />
             <QuickActions hasJobs={home.hasJobs} />
-            {home.hasJobs ? <Standing {...home} /> : <EmptyState {...NO_JOBS} action={createJob} />}
+            {home.hasJobs ? (
+              <Tiles
+                tallies={home.tallies}
+                period={home.period}
+                onOpen={(filter) => navigation.navigate('Documents', { filter })}
+              />
+            ) : (
+              <EmptyState {...NO_JOBS} action={createJob} />
+            )}
             <BackupReminder />
+            {home.hasJobs && <Activity {...home} />}
           </>
         )}
       </Loaded>
@@ -49,7 +58,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
   );
 }
 
-function Standing({ tallies, period, toChase, received, recent }: Home): ReactElement {
+function Activity({ tallies, toChase, received, recent }: Home): ReactElement {
   const navigation = useNavigation<Navigation>();
   const open = (filter?: Tile): void => navigation.navigate('Documents', { filter });
   const row = (summary: DocumentSummary): ReactElement => (
@@ -58,7 +67,6 @@ function Standing({ tallies, period, toChase, received, recent }: Home): ReactEl
   const overdue = tallies.overdue.count;
   return (
     <>
-      <Tiles tallies={tallies} period={period} onOpen={open} />
       {overdue > 0 && (
         <Section title="Needs chasing">
           <Group>
@@ -79,7 +87,7 @@ function Standing({ tallies, period, toChase, received, recent }: Home): ReactEl
       ) : (
         <Section title="Recent">
           <Group>
-            {recent.map(row)}
+            {recent.filter(({ id }) => !toChase.some((late) => late.id === id)).map(row)}
             <Row grouped title="All quotes and invoices" onPress={() => open()} />
           </Group>
         </Section>

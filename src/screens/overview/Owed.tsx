@@ -9,7 +9,7 @@ export function Owed({ amount }: { amount: Minor }): ReactElement {
   const shown = useMoney()(amount);
   return (
     <View accessible role="group" aria-label={`Owed to you: ${shown}`}>
-      <Text tone="quiet" centred>
+      <Text variant="label" tone="quiet" centred>
         Owed to you
       </Text>
       <HeroAmount>{shown}</HeroAmount>
