@@ -35,7 +35,7 @@ test('settings, clients and jobs are there after a restart', async ({ app }) => 
   for (const [row, name] of [
     [/Business profile$/, 'profile'],
     [/^Numbering/, 'numbering'],
-    [/^Terms and notes/, 'wording'],
+    [/^Notes and terms/, 'wording'],
   ] as const) {
     await app.tap(row);
     await app.inspect(name);

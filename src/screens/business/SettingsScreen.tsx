@@ -55,7 +55,7 @@ export function SettingsScreen({ navigation: { navigate } }: TabProps<'Settings'
           <Row
             grouped
             icon={ScrollText}
-            title="Terms and notes"
+            title="Notes and terms"
             detail="What new ones start with"
             onPress={() => navigate('Wording')}
           />

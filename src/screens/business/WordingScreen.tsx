@@ -21,12 +21,12 @@ export function WordingScreen({ navigation }: RouteProps<'Wording'>): ReactEleme
 
   async function finish(wording: SavedWording): Promise<void> {
     await save(wording);
-    toast('Terms and notes saved');
+    toast('Notes and terms saved');
     navigation.goBack();
   }
 
   return (
-    <FormScreen title="Terms and notes" form={form} onSave={finish}>
+    <FormScreen title="Notes and terms" form={form} onSave={finish}>
       <Text tone="quiet">
         New quotes and invoices start with these. You can still change them on each one.
       </Text>

@@ -36,7 +36,8 @@ export function JobField<Typed extends FieldValues>({
     <RecordField
       {...words}
       {...JOB_CHOICES}
-      value={chosen?.name ?? null}
+      // It must not say "No job" while the chosen one loads.
+      value={field.value === null ? null : (chosen?.name ?? '…')}
       error={fieldState.error?.message}
       onChoose={choose}
       none={{ label: 'No job', onPress: () => choose(null) }}

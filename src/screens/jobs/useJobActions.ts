@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 
 import { useFeedback, type MenuItem } from '@/components/feedback/context';
 import type { Job } from '@/domain/jobs/types';

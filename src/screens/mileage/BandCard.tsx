@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Meter } from '@/components/Figures';
-import { Column, Fill, Inline } from '@/components/Layout';
+import { Column, Inline } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { bandRoom } from '@/domain/mileage/claims';
 import { distanceIn, lengthOf } from '@/domain/mileage/distance';
@@ -27,10 +28,8 @@ export function BandCard({ year, vehicle }: { year: MileageYear; vehicle: Vehicl
   return (
     <Card>
       <Column gap="sm">
-        <Inline>
-          <Fill>
-            <Text variant="strong">{VEHICLE_LABELS[vehicle]}</Text>
-          </Fill>
+        <Inline spread style={styles.heading}>
+          <Text variant="strong">{VEHICLE_LABELS[vehicle]}</Text>
           <Text variant="label" tone="quiet" figures>
             {progress}
           </Text>
@@ -50,3 +49,5 @@ export function BandCard({ year, vehicle }: { year: MileageYear; vehicle: Vehicl
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ heading: { flexWrap: 'wrap', rowGap: 0 } });

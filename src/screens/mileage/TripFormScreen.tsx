@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -87,7 +87,9 @@ function TripFields({ title, start, firstGps }: Props): ReactElement {
       onSave={finish}
       saveLabel="Save trip"
       gone={() => deleted.current}
-      actions={saved && <IconButton icon={Trash} label="Delete trip" onPress={removeAndLeave} />}
+      actions={
+        saved && <IconButton icon={Trash} tone="danger" label="Delete trip" onPress={removeAndLeave} />
+      }
       summary={<ClaimPreview control={control} tripId={tripId} saved={saved} />}
     >
       {gps !== null && <GpsNotice outcome={gps} unit={unit} />}

@@ -3,7 +3,7 @@ import Bike from 'lucide-react-native/icons/bike';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import Van from 'lucide-react-native/icons/van';
 import type { ReactElement } from 'react';
 

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useRef, type ReactElement } from 'react';
 
 import { Button, IconButton } from '@/components/Button';

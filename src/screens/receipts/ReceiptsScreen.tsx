@@ -1,5 +1,5 @@
-import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -57,7 +57,7 @@ export function ReceiptsScreen({ navigation }: TabProps<'Receipts'>): ReactEleme
             onPress={() => navigation.navigate('ReceiptForm', forJob)}
           />
           <Button
-            icon={roomForIcons ? Camera : undefined}
+            icon={roomForIcons ? ScanLine : undefined}
             label="Scan receipt"
             onPress={() => navigation.navigate('ReceiptCapture', forJob)}
           />

@@ -3,7 +3,7 @@ import BrickWall from 'lucide-react-native/icons/brick-wall';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
 import { Row, type RowProps } from '@/components/list/Row';
