@@ -6,6 +6,10 @@ import type { Connection, SqlValue } from './connection';
 const FILE_NAME = 'builder-invoicing.db';
 const MOST_STATEMENTS_KEPT = 200;
 
+/** Phones cut text short at a NUL, which pasted or recognised text can hold. */
+const withoutNul = (value: SqlValue): SqlValue =>
+  typeof value === 'string' ? value.replaceAll('\0', ' ') : value;
+
 export async function connect(): Promise<Connection> {
   await claimDatabase();
   const database = await openDatabaseAsync(FILE_NAME);
@@ -20,7 +24,9 @@ export async function connect(): Promise<Connection> {
       kept.delete(sql);
       let rows: SqlValue[][];
       try {
-        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(values);
+        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(
+          values.map(withoutNul),
+        );
         rows = await result.getAllAsync();
       } catch (error) {
         // Finalising a failed statement repeats its error.

@@ -1,0 +1,68 @@
+import { join } from 'node:path';
+
+import { MIGRATIONS, migrate } from '@/data/migrations/migrate';
+import { makeBackup } from '@/features/backup/backUp';
+import { allRows, restoreFrom, unwatched } from '@testing/backup';
+import { addWorkedExample, figuresFor } from '@testing/costing';
+import { phone } from '@testing/libraries/sqlite';
+import { scratchFolder } from '@testing/scratch';
+import { servicesFor, VAT_REGISTERED } from '@testing/services';
+import { connectTo } from '@testing/sqlite';
+
+import type { Connection } from './connection';
+import { connect } from './expoConnection';
+
+jest.mock('expo-sqlite', () => jest.requireActual('@testing/libraries/sqlite'));
+
+let connection: Connection;
+
+beforeEach(async () => {
+  Object.assign(phone, { folder: scratchFolder(), statements: new Set(), prepared: 0 });
+  connection = await connect();
+});
+afterEach(() => connection.close());
+
+it('keeps large whole numbers, emoji and all the text after a NUL', async () => {
+  const values = [160_934_400_000_000, 0.5, 'Tŷ 🧱', null];
+  expect(await connection.query('SELECT ?, ?, ?, ?, ?', [...values, 'Sand\0and cement'])).toEqual([
+    [...values, 'Sand and cement'],
+  ]);
+});
+
+it('prepares a statement once, and lets go of those used longest ago', async () => {
+  for (let n = 0; n < 300; n++) {
+    expect(await connection.query('SELECT ?', [n])).toEqual([[n]]);
+    await connection.query(`SELECT ${n}`, []);
+  }
+  expect([phone.prepared, phone.statements.size]).toEqual([301, 200]);
+});
+
+it('reports the cause of a failed statement, which can then run again', async () => {
+  await connection.exec('CREATE TABLE t (n INTEGER CHECK (n > 0))');
+  const insert = (n: number) => connection.query('INSERT INTO t VALUES (?) RETURNING n', [n]);
+  await insert(1);
+  await expect(insert(0)).rejects.toMatchObject({ message: expect.stringContaining('CHECK constraint') });
+  expect(phone.statements.size).toBe(0);
+  expect(await insert(2)).toEqual([[2]]);
+});
+
+it('goes on with its kept statements after a restore has dropped every table', async () => {
+  const services = await servicesFor({ ...VAT_REGISTERED, cisEnabled: true }, { connection });
+  const jobId = await addWorkedExample(services);
+  const rows = await allRows(services);
+  const backup = await makeBackup(services, unwatched);
+  await addWorkedExample(services);
+
+  await restoreFrom(services, services.files.onDisk(backup));
+  expect(await allRows(services)).toEqual({ ...rows, business: expect.anything() });
+  expect((await figuresFor(services, jobId)).margin.amountMinor).toBe(304_500);
+});
+
+it('keeps a copy of the old format beside the database before migrating', async () => {
+  await servicesFor({}, { connection });
+  await migrate(connection, [...MIGRATIONS, 'DELETE FROM business;']);
+
+  const copy = connectTo(join(phone.folder, `format-${MIGRATIONS.length}-builder-invoicing.db`));
+  expect(await copy.query('SELECT name FROM business', [])).toEqual([['Example Building']]);
+  await copy.close();
+});
