@@ -19,6 +19,12 @@ describe('amounts', () => {
     ['GBP', 'gbp 7', 700],
     ['GBP', '£ 1, 250', 125000],
     ['GBP', '007', 700],
+    ['GBP', '£.50', 50],
+    ['GBP', '\u202a£42.50\u202c', 4250],
+    ['GBP', '\u200e1,250\u200b', 125000],
+    ['DKK', 'kr. 50', 5000],
+    ['DKK', 'kr. 1.250,50', 125050],
+    ['DKK', '1.250,50 kr.', 125050],
     ['EUR', '1\u202f250,50\u00a0€', 125050],
     ['EUR', '1.250.000', 125000000],
     ['CHF', "CHF 1'250.50", 125050],
@@ -80,6 +86,7 @@ it('reads quantities with either mark, and will not guess at 1,250', () => {
   expect(readQuantity('0.00001')).toEqual(read('0.00001'));
   expect(readQuantity('1,250')).toEqual(refused(/could mean/));
   expect(readQuantity('0.000001')).toEqual(refused(/5 decimal places/));
+  expect(['10²', '1½', '7:30'].map(readQuantity)).toEqual(Array(3).fill(refused(/Enter a number/)));
   expect(readQuantity('0,0')).toEqual(refused(/more than 0/));
 });
 

@@ -7,7 +7,7 @@ import type { Currency, Decimal, Minor } from './types';
 /** What typed text was read as, or why it could not be read. */
 export type Reading<T> = { ok: true; value: T } | { ok: false; message: string };
 
-export interface NumberStyle {
+interface NumberStyle {
   places: number;
   /** What to make of `1,250`, where the comma could be either mark. */
   loneComma: 'thousands' | 'decimal' | 'ambiguous';
@@ -18,6 +18,13 @@ const LONGEST_NUMBER = 40;
 const GROUPED = /^[1-9]\d{0,2}([,. ])\d{3}(\1\d{3})*$/;
 const CURRENCY_SIGN = /[$£¥฿\u20a0-\u20bf]/;
 
+// Text that is copied from a message or a web page often carries marks that cannot be seen.
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+// These would otherwise become plain digits, and 10² would be read as 102.
+const RAISED_DIGIT = /[²³¹\u2070-\u2089]/g;
+
+const plain = (text: string): string =>
+  text.replace(INVISIBLE, '').replace(RAISED_DIGIT, '^').normalize('NFKC').trim();
 const accept = <T>(value: T): Reading<T> => ({ ok: true, value });
 const refuse = (message: string): Reading<never> => ({ ok: false, message });
 
@@ -31,8 +38,7 @@ function decimalMarkAt(digits: string, { loneComma }: NumberStyle): number {
 
 /** Reads a number of 0 or more, with either decimal mark and any usual thousands separator. */
 export function readNumber(text: string, style: NumberStyle): Reading<Decimal> {
-  const digits = text
-    .normalize('NFKC')
+  const digits = plain(text)
     .replace(/[\s'’]+/g, ' ')
     .replace(/ ?([.,]) ?/g, '$1')
     .trim();
@@ -63,12 +69,10 @@ export function readNumber(text: string, style: NumberStyle): Reading<Decimal> {
 
 /** Drops the currency's own symbol or code from either end, and the letters of `US$` or `A$`. */
 function withoutSymbol(text: string, currency: Currency): string {
-  const symbol = currencySymbol(currency).replace('$', '\\$');
+  // The dot in Denmark's `kr. 50` is no decimal mark.
+  const symbol = currencySymbol(currency).replace('$', '\\$').replace('kr', 'kr\\.?');
   const own = `(?:${currency} ?(?:${symbol})?|${currency[0]}${currency[1]}?\\$|${symbol})`;
-  return text
-    .normalize('NFKC')
-    .trim()
-    .replace(new RegExp(`^${own}|${own}$`, 'gi'), '');
+  return plain(text).replace(new RegExp(`^${own}|${own}$`, 'gi'), '');
 }
 
 export function readAmount(text: string, currency: Currency): Reading<Minor> {
@@ -103,7 +107,7 @@ export function readDistance(text: string): Reading<Decimal> {
 }
 
 export function readPercent(text: string, most = 100): Reading<Decimal> {
-  const reading = readNumber(text.replace(/%\s*$/, ''), {
+  const reading = readNumber(plain(text).replace(/%$/, ''), {
     places: PERCENT_PLACES,
     loneComma: 'decimal',
     example: '20',
