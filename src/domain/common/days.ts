@@ -40,3 +40,8 @@ export function daysAfter(day: Day, days: number): Day {
 export function daysBetween(from: Day, to: Day): number {
   return differenceInCalendarDays(noonOn(to), noonOn(from));
 }
+
+/** For a cost or a trip, which a mistyped year would keep out of every export. */
+export function whyTooFarAhead(day: Day, today: Day): string | null {
+  return daysBetween(today, day) > 366 ? 'That is more than a year from now. Check the year.' : null;
+}

@@ -1,8 +1,9 @@
 import { deleteJob, setJobStatus } from '@/features/jobs/actions';
-import { deleteReceipt, undoDelete } from '@/features/receipts/actions';
+import { deleteReceipt, saveReceipt, undoDelete } from '@/features/receipts/actions';
 import { addLabour, addMaterial, figuresFor } from '@testing/costing';
-import { addReceipt } from '@testing/receipts';
+import { addReceipt, receiptDetails } from '@testing/receipts';
 import { addJob, servicesFor } from '@testing/services';
+import { addTrip } from '@testing/trips';
 
 import { deleteMaterial, repeatLastDay, restoreMaterial, takeBackLabour } from './entries';
 import { listJobRows, loadJobOverview, loadLabour, loadLastRate, loadMaterial } from './loaders';
@@ -109,4 +110,27 @@ it('lists a section by pages, newest first', async () => {
   const page = (offset: number) =>
     listJobRows(services, { jobId, section: 'materials' }, { offset, limit: 4 });
   expect([...(await page(0)), ...(await page(4))].map(({ id }) => id)).toEqual(ids);
+});
+
+it('refuses any cost that is dated more than a year ahead, beside its date', async () => {
+  const services = await servicesFor();
+  const jobId = await addJob(services);
+  const addsOn = (date: string) => [
+    () => addLabour(services, jobId, { date }),
+    () => addMaterial(services, jobId, { date }),
+    () => addReceipt(services, { date }),
+    () => addTrip(services, { date }),
+  ];
+  for (const add of addsOn('2072-01-05')) await expect(add()).rejects.toMatchObject({ field: 'date' });
+  for (const add of addsOn('2028-01-06')) await expect(add()).resolves.toBeTruthy();
+});
+
+it('will not make a refund of a receipt that materials were bought on', async () => {
+  const services = await servicesFor();
+  const jobId = await addJob(services);
+  const receiptId = await addReceipt(services, { jobId });
+  await addMaterial(services, jobId, { receiptId });
+  const refund = receiptDetails(services, { jobId, isRefund: true });
+  await expect(saveReceipt(services, receiptId, refund)).rejects.toThrow(/cannot be a refund/);
+  expect((await figuresFor(services, jobId)).costsMinor).toBe(4250);
 });

@@ -1,4 +1,5 @@
 import type { Repos } from '@/data/repos';
+import { whyTooFarAhead } from '@/domain/common/days';
 import { found, refuseIf } from '@/domain/common/refusal';
 import type { Id } from '@/domain/common/types';
 import { costOf, labourToRepeat } from '@/domain/costing/entries';
@@ -14,6 +15,7 @@ interface Deleted<Entry> {
 export function saveLabour({ records, clock }: Services, id: Id, details: LabourDetails): Promise<void> {
   return records.write(async ({ jobs, labour }) => {
     const costMinor = costOf(details.rateMinor, details.hours, 'hours');
+    refuseIf(whyTooFarAhead(details.date, clock.today()), 'date');
     found(await jobs.find(details.jobId), 'job');
     const createdAt = (await labour.find(id))?.createdAt ?? clock.now();
     await labour.save({ ...details, id, costMinor, createdAt });
@@ -76,6 +78,7 @@ export function restoreLabour(
 export function saveMaterial({ records, clock }: Services, id: Id, details: MaterialDetails): Promise<void> {
   return records.write(async ({ jobs, materials, receipts }) => {
     const costMinor = costOf(details.unitCostMinor, details.qty, 'qty');
+    refuseIf(whyTooFarAhead(details.date, clock.today()), 'date');
     found(await jobs.find(details.jobId), 'job');
     const saved = await materials.find(id);
     if (details.receiptId !== null && details.receiptId !== saved?.receiptId) {

@@ -1,5 +1,6 @@
 import type { Repos } from '@/data/repos';
 import { followsUkRules } from '@/domain/common/currency';
+import { whyTooFarAhead } from '@/domain/common/days';
 import { periodOf } from '@/domain/common/periods';
 import { found, refuseIf } from '@/domain/common/refusal';
 import type { DayRange, Decimal, Id } from '@/domain/common/types';
@@ -14,7 +15,8 @@ async function nextEntryNo({ trips }: Repos): Promise<number> {
   return ((await trips.lastEntered())?.entryNo ?? 0) + 1;
 }
 
-async function storeTrip(repos: Repos, id: Id, details: TripDetails): Promise<Trip> {
+async function storeTrip({ clock }: Services, repos: Repos, id: Id, details: TripDetails): Promise<Trip> {
+  refuseIf(whyTooFarAhead(details.date, clock.today()), 'date');
   refuseIf(whyTooFar(details), 'distance');
   if (details.jobId !== null) found(await repos.jobs.find(details.jobId), 'job');
   const saved = await repos.trips.find(id);
@@ -28,22 +30,23 @@ async function storeTrip(repos: Repos, id: Id, details: TripDetails): Promise<Tr
   return addPriced(repos, currency, { ...details, id, entryNo, pricedIn: currency });
 }
 
-export function saveTrip({ records }: Services, id: Id, details: TripDetails): Promise<Trip> {
-  return records.write((repos) => storeTrip(repos, id, details));
+export function saveTrip(services: Services, id: Id, details: TripDetails): Promise<Trip> {
+  return services.records.write((repos) => storeTrip(services, repos, id, details));
 }
 
 /** Saves the trip that a stopped drive became, and lets the drive go with it. */
-export function saveMeasuredTrip({ records }: Services, id: Id, details: TripDetails): Promise<Trip> {
-  return records.write(async (repos) => {
+export function saveMeasuredTrip(services: Services, id: Id, details: TripDetails): Promise<Trip> {
+  return services.records.write(async (repos) => {
     if ((await repos.measure.find())?.stage === 'stopped') await repos.measure.clear();
-    return storeTrip(repos, id, details);
+    return storeTrip(services, repos, id, details);
   });
 }
 
-export function repeatTripToday({ records, clock, newId }: Services, id: Id): Promise<Trip> {
+export function repeatTripToday(services: Services, id: Id): Promise<Trip> {
+  const { records, clock, newId } = services;
   return records.write(async (repos) => {
     const trip = found(await repos.trips.find(id), 'trip');
-    return storeTrip(repos, newId(), { ...trip, date: clock.today() });
+    return storeTrip(services, repos, newId(), { ...trip, date: clock.today() });
   });
 }
 

@@ -1,3 +1,4 @@
+import { whyTooFarAhead } from '@/domain/common/days';
 import { found, Refusal, refuseIf } from '@/domain/common/refusal';
 import type { Id, StoredPath } from '@/domain/common/types';
 import { whyTaxIsWrong } from '@/domain/receipts/rules';
@@ -37,6 +38,7 @@ export async function saveReceipt(
 ): Promise<void> {
   const { records, files, clock, settings } = services;
   refuseIf(whyTaxIsWrong(details), 'taxMinor');
+  refuseIf(whyTooFarAhead(details.date, clock.today()), 'date');
   const added = photo && { ...photo, path: await reservePhoto(services) };
   const changes = added ? { ...details, imageUri: added.path, ocrText: added.text } : details;
 
@@ -45,6 +47,11 @@ export async function saveReceipt(
     saved = await records.write(async ({ receipts, jobs, business }) => {
       if (details.jobId !== null && (await jobs.find(details.jobId)) === null) {
         throw new Refusal('That job has been deleted. Choose another, or No job.', 'jobId');
+      }
+      if (details.isRefund && (await receipts.materialsOn(id)).length > 0) {
+        throw new Refusal(
+          'Materials were bought on this receipt, so it cannot be a refund. Add the refund on its own.',
+        );
       }
       if (added) await files.keep(added.uri, added.path);
       const before = await receipts.find(id);
