@@ -1,6 +1,6 @@
 import { WORKING_STATUSES, type Job, type JobStatus, type WorkingStatus } from './types';
 
-/** Moves a job on when a quote is sent or accepted. It never goes backwards, nor out of the archive. */
+/** Moves a job on when a quote is sent or accepted, or an invoice sent. It never goes backwards, nor out of the archive. */
 export function advancedTo<Kind extends Job>(job: Kind, reached: WorkingStatus): Kind {
   const later = (status: WorkingStatus): WorkingStatus =>
     WORKING_STATUSES.indexOf(reached) > WORKING_STATUSES.indexOf(status) ? reached : status;

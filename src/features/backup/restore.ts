@@ -3,6 +3,7 @@ import { strFromU8 } from 'fflate';
 import { badBackup, isPicturePath } from '@/domain/backup/rules';
 import { isCurrency } from '@/domain/common/currency';
 import { stage, type Progress } from '@/domain/common/progress';
+import { unlinkDriveFromLostJob } from '@/features/mileage/tracking';
 import { sweepPhotos } from '@/features/receipts/storedPhotos';
 import type { Services } from '@/store/services';
 
@@ -50,7 +51,8 @@ async function addPictures(
 
 function replaceRecords({ records, clock }: Services, archive: Archive, progress: Progress): Promise<void> {
   const allParts = archive.manifest.tables.flatMap(({ parts }) => parts).length;
-  return records.write(async ({ backup, business, docs, loosePhotos }) => {
+  return records.write(async (repos) => {
+    const { backup, business, docs, loosePhotos } = repos;
     const [before, oldPictures] = [await business.find(), await backup.picturePaths()];
     let partsDone = 0;
     await backup.replaceWith(archive.manifest, async (name) => {
@@ -67,6 +69,7 @@ function replaceRecords({ records, clock }: Services, archive: Archive, progress
       nextInvoiceNo: Math.max(restored.nextInvoiceNo, before?.nextInvoiceNo ?? 1),
     });
     await docs.markOverdue(clock.today());
+    await unlinkDriveFromLostJob(repos);
     await loosePhotos.expect(oldPictures);
     await loosePhotos.forget(pictures);
   });

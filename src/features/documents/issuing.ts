@@ -51,7 +51,7 @@ export function issueDocument({ records, clock }: Services, id: Id): Promise<str
       frozen: partiesOf(view),
       choices: null,
     });
-    if (document.type === 'quote') await repos.jobs.save(advancedTo(view.job, 'quoted'));
+    await repos.jobs.save(advancedTo(view.job, document.type === 'quote' ? 'quoted' : 'active'));
     return number;
   });
 }

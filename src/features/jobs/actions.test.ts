@@ -5,6 +5,7 @@ import { receipts } from '@/data/receipts/tables';
 import type { JobFilter } from '@/domain/jobs/types';
 import { convertQuote, correctDocument } from '@/features/documents/copies';
 import { issueDocument, voidDocument } from '@/features/documents/issuing';
+import { startMeasuring, stopMeasuring } from '@/features/mileage/tracking';
 import { addLabour, addMaterial, figuresFor } from '@testing/costing';
 import { addAcceptedQuote, addDraft, addInvoice, addQuote } from '@testing/documents';
 import { addReceipt } from '@testing/receipts';
@@ -106,4 +107,24 @@ it('finds jobs by name, client and address, and keeps archived ones apart', asyn
   expect(await names('%')).toEqual(['100% porch']);
   expect(await names('loft', 'archived')).toEqual(['Old loft']);
   expect(await names('', 'active')).toEqual([]);
+});
+
+it('makes a job that was never quoted active when it is invoiced, and leaves a complete one complete', async () => {
+  const services = await servicesFor();
+  const jobId = await addJob(services);
+  await addDraft(services, 'invoice', { jobId });
+  expect((await jobOf(services, jobId)).status).toBe('lead');
+  await addInvoice(services, { jobId });
+  expect((await jobOf(services, jobId)).status).toBe('active');
+  await setJobStatus(services, jobId, 'complete');
+  await addInvoice(services, { jobId });
+  expect((await jobOf(services, jobId)).status).toBe('complete');
+});
+
+it('lets a drive carry on with no job when its job is deleted', async () => {
+  const services = await servicesFor();
+  const jobId = await addJob(services);
+  await startMeasuring(services, jobId);
+  await deleteJob(services, jobId);
+  expect(await stopMeasuring(services)).toMatchObject({ jobId: null });
 });

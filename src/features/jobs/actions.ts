@@ -4,6 +4,7 @@ import { expenseFrom, whyJobCannotBeDeleted } from '@/domain/jobs/deletion';
 import { broughtBack, withStatus } from '@/domain/jobs/status';
 import type { JobDetails, JobStatus } from '@/domain/jobs/types';
 import { refreshDrafts } from '@/features/documents/drafts';
+import { unlinkDriveFromLostJob } from '@/features/mileage/tracking';
 import type { Services } from '@/store/services';
 
 export function saveJob({ records, clock }: Services, id: Id, details: JobDetails): Promise<void> {
@@ -29,10 +30,12 @@ export function whyKeepJob({ records }: Services, id: Id): Promise<string | null
 }
 
 export function deleteJob({ records, newId }: Services, id: Id): Promise<void> {
-  return records.write(async ({ jobs, billing, materials, receipts }) => {
+  return records.write(async (repos) => {
+    const { jobs, billing, materials, receipts } = repos;
     refuseIf(whyJobCannotBeDeleted(await billing.issuedInvoices(id)));
     const unreceipted = await materials.withoutReceipt(id);
     await receipts.addAll(unreceipted.map((material) => expenseFrom(material, newId())));
     await jobs.remove(id);
+    await unlinkDriveFromLostJob(repos);
   });
 }

@@ -1,3 +1,4 @@
+import type { Repos } from '@/data/repos';
 import type { LocationAccess } from '@/device/location/types';
 import { found } from '@/domain/common/refusal';
 import type { Id } from '@/domain/common/types';
@@ -78,6 +79,13 @@ export async function stopMeasuring(services: Services): Promise<StoppedMeasure>
 export async function discardMeasure({ records, locator }: Services): Promise<void> {
   await records.write(({ measure }) => measure.clear());
   await locator.stop();
+}
+
+/** For a write that may have removed the drive's job. The drive carries on with none, as a saved trip does. */
+export async function unlinkDriveFromLostJob({ measure, jobs }: Repos): Promise<void> {
+  const current = await measure.find();
+  if (current?.jobId && (await jobs.find(current.jobId)) === null)
+    await measure.save({ ...current, jobId: null });
 }
 
 export function openLocationSettings({ locator }: Services): Promise<void> {
