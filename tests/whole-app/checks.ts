@@ -1,0 +1,131 @@
+import { monthOf } from '@/domain/common/days';
+import { sumOf } from '@/domain/common/money';
+import { periodHolding, periodOf } from '@/domain/common/periods';
+import { draftFigures } from '@/domain/documents/draftTax';
+import { balanceOf, isInForce } from '@/domain/documents/status';
+import { priceTrips } from '@/domain/mileage/claims';
+import { tripLength } from '@/domain/mileage/distance';
+import { outstanding } from '@/domain/overview/rules';
+import { spentOn } from '@/domain/receipts/rules';
+import { wordsOf } from '@/domain/receipts/words';
+import { listCostedJobs } from '@/features/costing/loaders';
+import { loadDocument } from '@/features/documents/view';
+import { loadExpenses, loadIncome, loadMileage } from '@/features/exports/load';
+import { tariffFor } from '@/features/mileage/pricing';
+import { loadHome } from '@/features/overview/loaders';
+import { unwatched } from '@testing/backup';
+import type { TestServices } from '@testing/services';
+
+import type { AllRecords } from './records';
+
+const EVERY_ROW = { offset: 0, limit: 1000 };
+const ALL_TIME = { ...periodOf('calendar', 2025), to: '2030-12-31' };
+const invoicesOf = (all: AllRecords) => all.documents.filter((d) => d.type === 'invoice' && isInForce(d));
+
+async function checkDocuments(services: TestServices, all: AllRecords) {
+  for (const document of all.documents) {
+    const { id, subtotalMinor, taxMinor, cisMinor } = document;
+    const lines = all.lines.filter((line) => line.documentId === id);
+    const payments = all.payments.filter((payment) => payment.documentId === id);
+    expect([subtotalMinor, document.totalMinor, document.paidMinor]).toEqual([
+      sumOf(lines, (line) => line.amountMinor),
+      subtotalMinor + taxMinor - cisMinor,
+      sumOf(payments, (payment) => payment.amountMinor),
+    ]);
+    if (document.status === 'draft')
+      expect(document).toEqual({ ...document, ...draftFigures(await loadDocument(services, id)) });
+    const stages = invoicesOf(all).filter((invoice) => invoice.sourceQuoteId === id);
+    expect(sumOf(stages, (stage) => stage.subtotalMinor)).toBeLessThanOrEqual(subtotalMinor);
+    const counter = document.type === 'quote' ? all.business.nextQuoteNo : all.business.nextInvoiceNo;
+    expect(Number(document.number?.slice(-4) ?? 0)).toBeLessThan(counter);
+  }
+  const billed = all.lines
+    .filter((line) => invoicesOf(all).some(({ id }) => id === line.documentId))
+    .flatMap((line) => line.labourEntryId ?? line.materialEntryId ?? []);
+  expect(billed).toEqual([...new Set(billed)]);
+}
+
+async function checkReceipts({ records, files }: TestServices, all: AllRecords) {
+  for (const search of ['', 'jewson', 'cafe', 'cement', 'timber']) {
+    const matching = all.receipts.filter(
+      ({ supplier, ocrText }) => search === '' || wordsOf(supplier, ocrText ?? '').includes(search),
+    );
+    const inMonth = (day: string) => matching.filter(({ date }) => monthOf(date) === monthOf(day));
+    const listed = await records.read(({ receiptList }) => receiptList.list({ search }, EVERY_ROW));
+    expect(Object.fromEntries(listed.map((row) => [row.id, row.monthTotalMinor]))).toEqual(
+      Object.fromEntries(matching.map(({ id, date }) => [id, sumOf(inMonth(date), spentOn)])),
+    );
+  }
+  const loose = await records.read(({ loosePhotos }) => loosePhotos.upTo(1e9, 1000));
+  const kept = (await files.list('receipts')).map(({ path }) => path).filter((path) => !loose.includes(path));
+  expect(kept.sort()).toEqual(all.receipts.flatMap(({ imageUri }) => imageUri ?? []).sort());
+
+  const refunds = all.receipts.filter(({ isRefund }) => isRefund).map(({ id }) => id);
+  expect(all.materials.filter(({ receiptId }) => refunds.includes(receiptId!))).toEqual([]);
+}
+
+async function checkTrips({ records, connection }: TestServices, all: AllRecords) {
+  expect(await connection.query('SELECT * FROM trip_days ORDER BY 1, 2', [])).toEqual(
+    await connection.query(
+      'SELECT date, vehicle, count(*), sum(length), sum(claim_minor) FROM trips GROUP BY 1, 2 ORDER BY 1, 2',
+      [],
+    ),
+  );
+  expect(all.trips.map(({ length }) => length)).toEqual(all.trips.map(tripLength));
+
+  const { currency } = all.business;
+  for (const year of new Set(all.trips.map(({ date }) => periodHolding(date, currency).year))) {
+    const tariff = await records.read((repos) => tariffFor(repos, currency, year));
+    const trips = all.trips.filter(({ date }) => periodHolding(date, currency).year === year);
+    for (const { trip, claim } of priceTrips(trips, tariff)) {
+      if (trip.pricedIn === currency) expect(trip).toMatchObject(claim);
+    }
+  }
+
+  const drive = await records.read(({ measure }) => measure.find());
+  expect([null, ...all.jobs.map(({ id }) => id)]).toContain(drive?.jobId ?? null);
+}
+
+/** Every figure that is stored, or kept by a trigger, against a plain recount. */
+export async function checkStoredFigures(services: TestServices, all: AllRecords) {
+  await checkDocuments(services, all);
+  await checkReceipts(services, all);
+  await checkTrips(services, all);
+}
+
+/** Home, the jobs and the exports count the same money, once. */
+export async function checkScreensAgree(services: TestServices, all: AllRecords) {
+  const jobs = await listCostedJobs(services, { search: '', status: null }, EVERY_ROW);
+  const ofJobs = (figure: 'owedMinor' | 'incomeMinor' | 'invoicedMinor' | 'costsMinor') =>
+    sumOf(jobs, ({ figures }) => figures[figure]);
+
+  const owed = sumOf(invoicesOf(all), balanceOf);
+  expect([outstanding((await loadHome(services)).tallies), ofJobs('owedMinor')]).toEqual([owed, owed]);
+  expect(ofJobs('invoicedMinor')).toBe(sumOf(invoicesOf(all), (invoice) => invoice.subtotalMinor));
+
+  const income = await loadIncome(services, ALL_TIME, unwatched);
+  expect(sumOf(income, (row) => row.amountMinor)).toBe(ofJobs('incomeMinor'));
+  for (const invoice of invoicesOf(all).filter(({ status }) => status === 'paid')) {
+    const shares = income.filter(({ number }) => number === invoice.number);
+    const added = (['netMinor', 'taxMinor', 'cisMinor'] as const).map((part) =>
+      sumOf(shares, (row) => row[part]),
+    );
+    expect(added).toEqual([invoice.subtotalMinor, invoice.taxMinor, invoice.cisMinor]);
+  }
+
+  const expenses = await loadExpenses(services, ALL_TIME, unwatched);
+  const { rows: trips } = await loadMileage(services, ALL_TIME, all.business.currency, unwatched);
+  const forJobs = <Row extends { jobName: string }>(rows: Row[]) => rows.filter((row) => row.jobName !== '');
+  const onJoblessReceipt = all.materials.filter(
+    ({ receiptId }) => all.receipts.find(({ id }) => id === receiptId)?.jobId === null,
+  );
+  expect([expenses.length, trips.length]).toEqual([
+    all.receipts.length + all.materials.filter(({ receiptId }) => receiptId === null).length,
+    all.trips.length,
+  ]);
+  expect(ofJobs('costsMinor')).toBe(
+    sumOf(forJobs(expenses), (row) => row.grossMinor) +
+      sumOf(forJobs(trips), (row) => row.claimMinor) +
+      sumOf([...all.labour, ...onJoblessReceipt], (row) => row.costMinor),
+  );
+}
