@@ -5,7 +5,7 @@ const ROW_PITCH = 28;
 
 /** How recognisers part a row: not at all, at wide gaps, or at every space. */
 export const PARTINGS = { rows: /\S.*\S|\S/g, columns: /\S+(?: \S+)*/g, words: /\S+/g };
-export type Parting = keyof typeof PARTINGS;
+type Parting = keyof typeof PARTINGS;
 
 /** The lines that a recogniser would find on a photo of this text, printed in a till's even type. */
 export function printed(text: string, parting: Parting = 'columns', degrees = 0): RecognisedLine[] {

@@ -2,7 +2,7 @@ import { data as isoCurrencies } from 'currency-codes';
 
 import type { Currency } from './types';
 
-export interface CurrencyInfo {
+interface CurrencyInfo {
   code: Currency;
   name: string;
   digits: number;

@@ -14,8 +14,3 @@ const MOST_SEARCH_WORDS = 12;
 export function searchWords(search: string): string[] {
   return searchable(search).split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
 }
-
-export function matchesSearch(search: string, ...texts: string[]): boolean {
-  const haystack = searchable(...texts);
-  return searchWords(search).every((word) => haystack.includes(word));
-}

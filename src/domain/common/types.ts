@@ -4,6 +4,9 @@ export type Id = string;
 /** A whole number of the currency's minor unit: pence for GBP, yen for JPY. */
 export type Minor = number;
 
+/** Puts an amount into words, such as `£42.50`. */
+export type Money = (amount: Minor) => string;
+
 /** An exact decimal in plain digits, such as `1.5`. Never a float. */
 export type Decimal = string;
 

@@ -1,5 +1,5 @@
 import { sumOf } from '@/domain/common/money';
-import type { Id, Minor } from '@/domain/common/types';
+import type { Id, Minor, Money } from '@/domain/common/types';
 import type { Document, DocumentStatus, DocumentType, LineItem } from '@/domain/documents/types';
 
 /** A document that holds a row, with an invoice in force that this bills it on: itself, or one made from the quote. */
@@ -68,7 +68,7 @@ export function whyStageIsBilled(
   draft: Draft,
   quote: { lines: readonly Line[]; leftMinor: Minor },
   placements: Placements,
-  money: (amount: Minor) => string,
+  money: Money,
 ): string | null {
   function elsewhere(line: Line): string | null {
     const entryId = entryIdOf(line);

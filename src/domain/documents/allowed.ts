@@ -1,12 +1,10 @@
 // Each rule gives the reason why a thing cannot be done, or null. The button and the write both ask it.
-import type { Day, Id, Minor } from '@/domain/common/types';
+import type { Day, Id, Minor, Money } from '@/domain/common/types';
 
 import { needsCisAnswer } from './draftTax';
 import { stageAmount, stagesOf, unclaimed, type Stage } from './stages';
 import { balanceOf, daysLate, isInForce, leftToBill } from './status';
 import type { Document, DocumentDates, DocumentView } from './types';
-
-type Money = (amount: Minor) => string;
 
 export function whyNotEdit({ status, type }: Pick<Document, 'status' | 'type'>): string | null {
   return status === 'draft' ? null : `This ${type} has been sent, so it cannot be changed or deleted.`;

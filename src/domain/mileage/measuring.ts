@@ -8,7 +8,7 @@ interface Started {
   jobId: Id | null;
 }
 
-export interface RunningMeasure extends Started {
+interface RunningMeasure extends Started {
   stage: 'running';
   drive: Drive;
   /** Whether fixes keep coming while the screen is locked or another app is in front. */

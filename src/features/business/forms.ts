@@ -14,8 +14,8 @@ import { readPercent, readWhole } from '@/domain/common/typed';
 import { email, optionalText, phone, requiredText, typed, type AsTyped } from '@/features/common/fields';
 
 export type ProfileForm = AsTyped<BusinessProfile, 'paymentTermsDays'>;
-export type NumberingForm = AsTyped<Numbering, 'nextQuoteNo' | 'nextInvoiceNo'>;
-export type WordingForm = AsTyped<SavedWording, 'quoteValidDays'>;
+type NumberingForm = AsTyped<Numbering, 'nextQuoteNo' | 'nextInvoiceNo'>;
+type WordingForm = AsTyped<SavedWording, 'quoteValidDays'>;
 
 const termDays = typed((text) => readWhole(text, 0, MAX_TERMS_DAYS));
 const counter = typed((text) => readWhole(text, 1, MAX_DOCUMENT_NO));

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 
 import type { Business } from '@/domain/business/types';
-import type { Minor } from '@/domain/common/types';
+import type { Money } from '@/domain/common/types';
 import { formatMoney } from '@/lib/common/format';
 import { api, reading } from '@/store/api';
 import type { State } from '@/store/store';
@@ -26,7 +26,7 @@ export function useBusiness(): Business {
 }
 
 /** Formats amounts in the business's currency. */
-export function useMoney(): (amount: Minor) => string {
+export function useMoney(): Money {
   const { currency } = useBusiness();
   return useCallback((amount) => formatMoney(amount, currency), [currency]);
 }

@@ -105,7 +105,7 @@ export function setWording(
 }
 
 /** What `restoreDraft` needs to undo a deletion. */
-export type DeletedDraft = Pick<DocumentView, 'document' | 'lines'>;
+type DeletedDraft = Pick<DocumentView, 'document' | 'lines'>;
 
 export function deleteDraft({ records }: Services, id: Id): Promise<DeletedDraft> {
   return records.write(async (repos) => {

@@ -19,7 +19,7 @@ import { amount, chosen, day, optionalText, requiredText, typed } from '@/featur
 export type LineControl = Control<TypedLine, unknown, unknown>;
 export type PaymentForm = Omit<PaymentDetails, 'amountMinor'> & { amount: string };
 export type StageForm = { kind: Stage['kind']; percent: string; amount: string };
-export type DatesForm = Record<keyof DocumentDates, Day>;
+type DatesForm = Record<keyof DocumentDates, Day>;
 export type Wording = Pick<Document, 'notes' | 'terms'>;
 
 const LONGEST_UNIT = 30;

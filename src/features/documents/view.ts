@@ -1,6 +1,6 @@
 import type { Repos } from '@/data/repos';
 import { found } from '@/domain/common/refusal';
-import type { Id, Minor } from '@/domain/common/types';
+import type { Id, Money } from '@/domain/common/types';
 import { partiesOf, upToDate } from '@/domain/documents/drafts';
 import { isLive } from '@/domain/documents/status';
 import type { DocumentView, PrintableDocument } from '@/domain/documents/types';
@@ -43,7 +43,7 @@ export function loadDocument({ records }: Services, id: Id): Promise<DocumentVie
 }
 
 /** Formats a stored amount as the client sees it: in the currency that the document was issued in. */
-export function moneyFor({ document, business }: DocumentView): (amount: Minor) => string {
+export function moneyFor({ document, business }: DocumentView): Money {
   return moneyAsIssued(business.currency, document.frozen?.currency ?? business.currency);
 }
 

@@ -86,7 +86,7 @@ export function loadClaimBasis({ records }: Services, at: { tripId: Id; date: Da
   return records.read(async (repos) => basisOn(repos, at.date, await repos.trips.find(at.tripId)));
 }
 
-export interface MeasureStatus {
+interface MeasureStatus {
   measure: Measure | null;
   hasSignal: boolean;
 }
