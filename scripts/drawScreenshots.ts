@@ -1,0 +1,113 @@
+// Remakes docs/screenshots from the built app: npm run build && npx tsx scripts/drawScreenshots.ts
+// It needs Chromium and ImageMagick.
+import { execFileSync } from 'node:child_process';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+
+import { chromium, expect, type BrowserContext } from '@playwright/test';
+
+import { makeBackup } from '@/features/backup/backUp';
+import { fileHolding, unwatched } from '@testing/backup';
+import { removeScratchFolders } from '@testing/scratch';
+
+import { createServer } from '../bin/serve';
+import { App } from '../e2e/support/App';
+import { launchOptions, PHONE } from '../e2e/support/browser';
+
+import { EXAMPLE_TODAY, exampleRecords } from './exampleRecords';
+
+const ROOT = join(__dirname, '..');
+const SLOW = { timeout: 60_000 };
+
+const TILL_ROLL = `
+     EXAMPLE TIMBER
+   20/01/2027   08:15
+
+JOISTS 47X150      86.40
+OSB BOARD 18MM     57.00
+
+SUBTOTAL          143.40
+VAT 20%            28.68
+TOTAL             172.08
+`;
+
+async function photograph(context: BrowserContext): Promise<string> {
+  const camera = await context.newPage();
+  await camera.setViewportSize({ width: 480, height: 400 });
+  await camera.setContent(`<body style="margin:0;height:100vh;display:grid;place-items:center;background:#b9a68c">
+    <pre style="font:24px/1.3 monospace;background:#fbfaf5;padding:24px 32px">${TILL_ROLL}</pre>`);
+  const file = fileHolding(await camera.screenshot(), 'receipt.png');
+  await camera.close();
+  return file;
+}
+
+async function keep({ page }: App, name: string): Promise<void> {
+  await page.mouse.move(0, 0);
+  // Longer than any fade, or a button's rest after a tap.
+  await page.waitForTimeout(1000);
+  const file = join(ROOT, 'docs', 'screenshots', `${name}.png`);
+  // A palette makes the file a third of the size.
+  execFileSync('convert', ['png:-', '+dither', '-colors', '255', '-strip', `PNG8:${file}`], {
+    input: await page.screenshot(),
+  });
+}
+
+async function restoreExample(app: App): Promise<void> {
+  const services = await exampleRecords();
+  const backup = services.files.onDisk(await makeBackup(services, unwatched));
+  await app.open(EXAMPLE_TODAY);
+  await app.tap('Restore from a backup');
+  await app.chooseFiles(backup, () => app.tap('Choose backup file'));
+  await app.tap('Restore this backup');
+  await app.tap('Confirm numbers');
+  await app.see('Needs chasing');
+  // A fresh start has no toast.
+  await app.open(EXAMPLE_TODAY);
+}
+
+async function drawAll(app: App): Promise<void> {
+  await expect(app.control(/^Overdue: /)).toBeVisible(SLOW);
+  await keep(app, 'home');
+
+  await app.tap(/^Unpaid: /);
+  await app.tap(/^INV-0004, /);
+  await app.see('Record payment');
+  await keep(app, 'invoice');
+
+  await app.open(EXAMPLE_TODAY);
+  await app.tap('Jobs');
+  await app.tap(/^Rear extension, /);
+  await app.see('Where the money went');
+  await keep(app, 'job');
+
+  await app.page.emulateMedia({ colorScheme: 'dark' });
+  await app.tap('Add receipt');
+  await app.chooseFiles(await photograph(app.page.context()), () => app.tap('Choose from library'));
+  await expect(app.input('Total')).toHaveValue('172.08', SLOW);
+  await keep(app, 'receipt');
+
+  await app.open(EXAMPLE_TODAY);
+  await app.tap('Mileage');
+  await app.see('January 2027');
+  await keep(app, 'mileage');
+}
+
+async function main(): Promise<void> {
+  const server = createServer(join(ROOT, 'dist'));
+  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+  const browser = await chromium.launch(launchOptions);
+  try {
+    const context = await browser.newContext({ ...PHONE, deviceScaleFactor: 2 });
+    const app = new App(
+      await context.newPage(),
+      `http://127.0.0.1:${(server.address() as AddressInfo).port}/`,
+    );
+    await restoreExample(app);
+    await drawAll(app);
+  } finally {
+    await browser.close();
+    server.close();
+  }
+}
+
+void main().finally(removeScratchFolders);
