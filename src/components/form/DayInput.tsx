@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -14,13 +14,19 @@ import type { DayInputProps } from './inputs';
 
 export function DayInput({ label, value, invalid, onChange }: DayInputProps): ReactElement {
   const palette = usePalette();
-  // The day on the calendar while it is open. The same Date each render, or Android opens its dialog again.
+  // The day on iOS's calendar while it is open.
   const [shown, setShown] = useState<Date | null>(null);
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
 
   function show(): void {
-    setShown(value === '' ? new Date() : noonOn(value));
+    const start = value === '' ? new Date() : noonOn(value);
+    if (Platform.OS === 'android') {
+      // As a component, it would put the dialog back to the starting day whenever the form drew again.
+      DateTimePickerAndroid.open({ value: start, onValueChange: (_event, moment) => choose(moment) });
+      return;
+    }
+    setShown(start);
     setOpen(true);
   }
 
@@ -38,15 +44,7 @@ export function DayInput({ label, value, invalid, onChange }: DayInputProps): Re
         invalid={invalid}
         onPress={show}
       />
-      {shown && Platform.OS === 'android' && open && (
-        <DateTimePicker
-          mode="date"
-          value={shown}
-          onValueChange={(_event, moment) => choose(moment)}
-          onDismiss={close}
-        />
-      )}
-      {shown && Platform.OS === 'ios' && (
+      {shown && (
         // Turning to another month changes the day on iOS, so the calendar stays until Done.
         <Sheet
           title={label}

@@ -64,7 +64,7 @@ export function TextField<Typed extends FieldValues>(props: TextFieldProps<Typed
           style={[styles.input, !passed.multiline && styles.oneLine, { backgroundColor }]}
           outlineStyle={styles.outline}
           contentStyle={[
-            passed.multiline && styles.lines,
+            passed.multiline ? styles.lines : styles.line,
             { paddingLeft: roomFor(prefix), paddingRight: roomFor(suffix) },
           ]}
         />
@@ -86,6 +86,8 @@ export function TextField<Typed extends FieldValues>(props: TextFieldProps<Typed
 const styles = StyleSheet.create({
   input: { fontSize: typeScale.body.fontSize },
   oneLine: { height: size.control },
+  // On iOS, Paper pads a line down to the unscaled font size, which leaves no room for large text.
+  line: { paddingTop: 0, paddingBottom: 0 },
   lines: { minHeight: 88, paddingTop: INSET, paddingBottom: INSET, textAlignVertical: 'top' },
   outline: { borderRadius: radius.field },
   affixes: {
