@@ -6,6 +6,7 @@ import { navigationTheme } from '@/theme/libraryThemes';
 import { usePalette } from '@/theme/usePalette';
 
 import { guardScreen } from './guardScreen';
+import { ignoringClosedScreens } from './ignoringClosedScreens';
 import { backupScreens } from './routes/backup';
 import { businessScreens } from './routes/business';
 import { costingScreens } from './routes/costing';
@@ -38,6 +39,7 @@ export function Navigator({ firstRun, onReady }: { firstRun: boolean; onReady?: 
     <NavigationContainer theme={theme} onReady={onReady} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         initialRouteName={firstRun ? 'Setup' : 'Tabs'}
+        UNSTABLE_router={ignoringClosedScreens}
         screenLayout={guardScreen}
         screenOptions={{ headerShown: false }}
       >
