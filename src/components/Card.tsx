@@ -5,7 +5,8 @@ import { Divider } from 'react-native-paper';
 import { radius, shadow, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/usePalette';
 
-import { Column, Fill, Inline } from './Layout';
+import { Beside } from './Beside';
+import { Column } from './Layout';
 import { Text } from './Text';
 
 export function Card({ style, ...rest }: ViewProps): ReactElement {
@@ -39,19 +40,21 @@ interface HeadingProps {
 export function SectionHeading({ title, amount, action }: HeadingProps): ReactElement {
   const styles = useStyles();
   return (
-    <Inline style={styles.heading}>
-      <Fill>
+    <Beside
+      style={styles.heading}
+      words={
         <Text variant="section" tone="quiet" role="heading" aria-level={2}>
           {title}
         </Text>
-      </Fill>
+      }
+    >
       {amount !== undefined && (
         <Text variant="label" tone="quiet" figures>
           {amount}
         </Text>
       )}
       {action}
-    </Inline>
+    </Beside>
   );
 }
 

@@ -5,7 +5,7 @@ import { radius, space } from '@/theme/metrics';
 import { tintFor, type Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
 
-import { Fill, Inline } from './Layout';
+import { Beside } from './Beside';
 import { Text } from './Text';
 
 /** A status in words, on its colour. */
@@ -30,16 +30,20 @@ interface SumLineProps {
 /** One line of a sum. It is read out, and found by tests, as "Label: value". */
 export function SumLine({ label, value, total, tone }: SumLineProps): ReactElement {
   return (
-    <Inline accessible role="group" aria-label={`${label}: ${value}`} gap="md">
-      <Fill>
+    <Beside
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      words={
         <Text variant={total ? 'strong' : 'body'} tone={total ? 'text' : 'quiet'}>
           {label}
         </Text>
-      </Fill>
+      }
+    >
       <Text variant={total ? 'heading' : 'body'} tone={tone} figures style={styles.value}>
         {value}
       </Text>
-    </Inline>
+    </Beside>
   );
 }
 
@@ -72,6 +76,6 @@ export function Meter({
 
 const styles = StyleSheet.create({
   pill: { paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.pill },
-  value: { maxWidth: '65%', textAlign: 'right' },
+  value: { maxWidth: '100%', textAlign: 'right' },
   track: { height: 8, borderRadius: radius.pill, overflow: 'hidden' },
 });

@@ -99,7 +99,7 @@ const useStyles = themedStyles((palette) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: palette.page },
   column: { flex: 1, width: '100%', maxWidth: size.column },
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10 },
-  side: { flexGrow: 1, flexShrink: 0, flexBasis: size.touch * 2, flexDirection: 'row' },
+  side: { flexGrow: 1, flexShrink: 0, minWidth: size.touch, flexBasis: 0, flexDirection: 'row' },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   pinned: { paddingHorizontal: size.gutter, paddingBottom: space.sm, gap: space.xs },

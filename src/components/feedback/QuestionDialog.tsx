@@ -49,7 +49,7 @@ export function QuestionDialog({
     >
       <ScrollView contentContainerStyle={styles.content}>
         <Column gap="sm">
-          <Text variant="heading" role="heading">
+          <Text variant="heading" role="heading" numberOfLines={4}>
             {title}
           </Text>
           {message !== undefined && <Text tone="quiet">{message}</Text>}

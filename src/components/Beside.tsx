@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+
+import { space } from '@/theme/metrics';
+
+// About one long word, at the usual text size.
+const NARROWEST_WORDS = 80;
+
+/** Words, with figures at the far end. The figures drop to a line of their own before a word would be broken. */
+export function Beside({ words, children, style, ...rest }: ViewProps & { words: ReactNode }): ReactElement {
+  const flexBasis = NARROWEST_WORDS * useWindowDimensions().fontScale;
+  return (
+    <View {...rest} style={[styles.line, style]}>
+      <View style={[styles.words, { flexBasis }]}>{words}</View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
+});
