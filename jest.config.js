@@ -30,7 +30,6 @@ module.exports = {
       displayName: 'phone',
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/(src|tests)/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
-      resolver: 'react-native-reanimated/jest/resolver',
       transformIgnorePatterns: [
         `/node_modules/(?!(${shippedAsModules.join('|')}))`,
         '/node_modules/@react-native/babel-preset/',

@@ -46,7 +46,8 @@ export async function tap(name: Name, times = 1) {
   taps += 1;
   for (let press = 0; press < times; press++)
     target.props.onClick({ currentTarget: target, target, nativeEvent: {} });
-  await new Promise((resolve) => setTimeout(resolve));
+  // A tap's task starts after the next frame.
+  await new Promise((resolve) => requestAnimationFrame(() => setTimeout(() => setTimeout(resolve))));
 }
 
 export const doubleTap = (name: Name) => tap(name, 2);

@@ -46,6 +46,10 @@ export class App {
   async tap(name: Name) {
     await this.control(name).click();
     this.taps += 1;
+    // A tap's task starts after the next frame.
+    await this.page.evaluate(
+      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+    );
   }
 
   /** A day is typed as YYYY-MM-DD. */

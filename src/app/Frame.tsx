@@ -1,22 +1,24 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { paperTheme } from '@/theme/libraryThemes';
-import { usePalette } from '@/theme/usePalette';
+import { DARK, LIGHT } from '@/theme/palette';
+import { PaletteContext } from '@/theme/usePalette';
 
 /** What every screen stands on: gestures, safe areas and the theme. */
 export function Frame({ children }: { children: ReactNode }): ReactElement {
-  const palette = usePalette();
+  const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
   const theme = useMemo(() => paperTheme(palette), [palette]);
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
       <SafeAreaProvider>
         <ThemeProvider theme={theme}>
           <StatusBar style="auto" />
-          {children}
+          <PaletteContext value={palette}>{children}</PaletteContext>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -8,7 +8,7 @@ import { useTask } from './feedback/useTask';
 
 interface Props extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   onPress: Task;
-  /** For a control that is meant to be tapped again at once, such as a chip. Its task must not fail. */
+  /** For a control that is meant to be tapped again at once, such as a chip. */
   repeatable?: boolean;
   startResting?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -25,15 +25,20 @@ export function Tappable({
   children,
   ...rest
 }: Props): ReactElement {
-  const { run, working, locked } = useTask(startResting);
+  const { run, phase } = useTask({ repeatable, startResting });
+  const working = phase === 'working';
   return (
     <Pressable
       role="button"
       {...rest}
-      disabled={disabled || locked}
+      disabled={disabled || (!repeatable && phase !== 'ready')}
       aria-busy={working}
-      onPress={() => (repeatable ? onPress() : run(onPress))}
-      style={({ pressed }) => [style, pressed && { opacity: PRESSED_OPACITY }, disabled && { opacity: 0.4 }]}
+      onPress={() => run(onPress)}
+      style={({ pressed }) => [
+        style,
+        (pressed || phase === 'pressed') && { opacity: PRESSED_OPACITY },
+        disabled && { opacity: 0.4 },
+      ]}
     >
       {typeof children === 'function' ? children(working) : children}
     </Pressable>

@@ -1,10 +1,13 @@
-import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 import { DARK, LIGHT, type Palette } from './palette';
 
-/** Follows the phone's light or dark setting. */
+/** One listener to the phone's light or dark setting fills this, which is cheaper than one in every row. */
+export const PaletteContext = createContext(LIGHT);
+
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? DARK : LIGHT;
+  return useContext(PaletteContext);
 }
 
 /** Builds a style sheet once for each palette, and returns the hook that picks between them. */

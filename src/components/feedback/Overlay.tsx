@@ -11,6 +11,7 @@ import {
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { glideTo } from '@/theme/glide';
 import { radius, shadow, size, space } from '@/theme/metrics';
 import { motion } from '@/theme/motion';
 import { themedStyles } from '@/theme/usePalette';
@@ -26,8 +27,6 @@ export interface OverlayProps {
   onClosed?: () => void;
   children: ReactNode;
 }
-
-const useNativeDriver = Platform.OS !== 'web';
 
 /** Its children are drawn above the navigator, so they cannot use navigation hooks. Pass callbacks in. */
 export function Overlay(props: OverlayProps & { place: 'centre' | 'bottom' }): ReactElement | null {
@@ -57,7 +56,7 @@ function Presented({
   const dismiss = useEffectEvent(onDismiss);
 
   useEffect(() => {
-    Animated.timing(shown, { toValue: visible ? 1 : 0, duration: motion.overlay, useNativeDriver }).start();
+    glideTo(shown, visible ? 1 : 0).start();
     if (!visible) {
       const timer = setTimeout(() => closed(), motion.overlay);
       return () => clearTimeout(timer);

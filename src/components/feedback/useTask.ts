@@ -5,20 +5,26 @@ import { motion } from '@/theme/motion';
 
 import { useFeedback, type Task } from './context';
 
-type Phase = 'ready' | 'working' | 'resting';
+type Phase = 'ready' | 'pressed' | 'working' | 'resting';
 
 interface TaskRunner {
   run: (task: Task) => void;
-  working: boolean;
-  /** Working, or too soon after the last tap. */
-  locked: boolean;
+  /** `pressed` lasts from the tap until its task has started, and `resting` for a moment after it has finished. */
+  phase: Phase;
 }
 
-/**
- * Runs one task at a time and shows its failure, so that a double tap does a thing once. `startResting` is for
- * a control that may appear under the thumb between the two taps.
- */
-export function useTask(startResting = false): TaskRunner {
+interface Options {
+  /** For a control that is meant to be tapped again at once, such as a chip. */
+  repeatable?: boolean;
+  /** For a control that may appear under the thumb between the two taps of a double tap. */
+  startResting?: boolean;
+}
+
+const afterNextFrame = (): Promise<void> =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
+/** Runs one task at a time and shows its failure, so that a double tap does a thing once. */
+export function useTask({ repeatable, startResting }: Options = {}): TaskRunner {
   const { toast } = useFeedback();
   const [phase, setPhase] = useState<Phase>(startResting ? 'resting' : 'ready');
   // State is a render behind, and two taps can arrive within one frame.
@@ -34,8 +40,11 @@ export function useTask(startResting = false): TaskRunner {
   }, [phase]);
 
   async function run(task: Task): Promise<void> {
-    if (running.current || phase !== 'ready') return;
+    if (!repeatable && (running.current || phase !== 'ready')) return;
     running.current = true;
+    setPhase('pressed');
+    // The tap is seen to land before the work of drawing another screen holds everything up.
+    await afterNextFrame();
     try {
       const result = task();
       if (result instanceof Promise) {
@@ -45,8 +54,8 @@ export function useTask(startResting = false): TaskRunner {
     } catch (error) {
       toast({ message: failureOf(error).message, failed: true });
     }
-    setPhase('resting');
+    setPhase(repeatable ? 'ready' : 'resting');
   }
 
-  return { run: (task) => void run(task), working: phase === 'working', locked: phase !== 'ready' };
+  return { run: (task) => void run(task), phase };
 }

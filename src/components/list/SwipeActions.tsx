@@ -1,74 +1,100 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import type { MenuItem } from '@/components/feedback/context';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { space } from '@/theme/metrics';
+import { glideTo } from '@/theme/glide';
 import { themedStyles } from '@/theme/usePalette';
 
 interface Props {
   actions: MenuItem[];
   /** A list reuses a row's view for another record, and it must not arrive open. */
   rowIdentity: string;
-  children: (open: boolean) => ReactNode;
+  children: (swiped: boolean) => ReactNode;
 }
 
 const ACTION_WIDTH = 76;
+const SLOP = 12;
+/** A flick counts as far as it would travel in this many seconds. */
+const CARRY = 0.1;
 
+/** One gesture and one value for each row, with the buttons drawn only on a swipe, so that long lists stay light. */
 export function SwipeActions({ actions, rowIdentity, children }: Props): ReactElement {
   const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
-  // The buttons are drawn only for the row that is being swiped, which keeps long lists light.
-  const [swiped, setSwiped] = useState<string | null>(null);
-  const open = swiped === rowIdentity;
+  const [translateX] = useState(() => new Animated.Value(0));
+  const [swipe, setSwipe] = useState<{ row: string; open: boolean } | null>(null);
+  const swiped = swipe?.row === rowIdentity;
   // A swipe has room for the first action and the last, which is where Delete goes.
   const offered = actions.filter((_action, at) => at === 0 || at === actions.length - 1);
+  const width = offered.length * ACTION_WIDTH;
+  const start = swiped && swipe.open ? -width : 0;
 
   useEffect(() => {
-    if (!open) return;
-    const methods = swipeable.current;
-    return () => methods?.reset();
-  }, [open]);
+    if (swiped) return () => translateX.setValue(0);
+  }, [swiped, translateX]);
 
-  const renderActions = (): ReactElement => (
-    <View style={[styles.actions, { width: offered.length * ACTION_WIDTH }]}>
-      {open &&
-        offered.map(({ label, icon, danger, onPress }) => (
-          <Tappable
-            key={label}
-            style={[styles.action, danger && styles.danger]}
-            onPress={() => {
-              swipeable.current?.close();
-              return onPress();
-            }}
-          >
-            <Icon icon={icon} tone={danger ? 'danger' : 'primary'} />
-            <Text variant="tiny" tone={danger ? 'danger' : 'primary'} centred maxFontSizeMultiplier={1.3}>
-              {label}
-            </Text>
-          </Tappable>
-        ))}
-    </View>
-  );
+  function settle(open: boolean): void {
+    setSwipe({ row: rowIdentity, open });
+    glideTo(translateX, open ? -width : 0).start(({ finished }) => finished && !open && setSwipe(null));
+  }
+
+  const pan = usePanGesture({
+    // A closed row leaves a swipe to the right alone, as that goes back a screen on iOS.
+    activeOffsetX: start === 0 ? -SLOP : [-SLOP, SLOP],
+    failOffsetY: [-SLOP, SLOP],
+    onActivate: () => setSwipe({ row: rowIdentity, open: start !== 0 }),
+    onUpdate: ({ translationX }) => translateX.setValue(Math.max(-width, Math.min(0, start + translationX))),
+    onDeactivate: ({ translationX, velocityX }) =>
+      settle(start + translationX + velocityX * CARRY < -width / 2),
+  });
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setSwiped(rowIdentity)}
-      onSwipeableClose={() => setSwiped(null)}
-    >
-      {children(open)}
-    </Swipeable>
+    <View style={styles.frame}>
+      {swiped && (
+        <View style={[styles.actions, { width }]}>
+          {offered.map(({ label, icon, danger, onPress }) => (
+            <Tappable
+              key={label}
+              style={[styles.action, danger && styles.danger]}
+              onPress={() => {
+                settle(false);
+                return onPress();
+              }}
+            >
+              <Icon icon={icon} tone={danger ? 'danger' : 'primary'} />
+              <Text variant="tiny" tone={danger ? 'danger' : 'primary'} centred maxFontSizeMultiplier={1.3}>
+                {label}
+              </Text>
+            </Tappable>
+          ))}
+        </View>
+      )}
+      <Animated.View style={{ transform: [{ translateX }] }}>
+        <GestureDetector gesture={pan} touchAction="pan-y">
+          <View collapsable={false}>
+            {children(swiped)}
+            {swiped && (
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={() => settle(false)}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </View>
+        </GestureDetector>
+      </Animated.View>
+    </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  actions: { flexDirection: 'row' },
+  frame: { overflow: 'hidden' },
+  actions: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
   action: {
     flex: 1,
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 
+import { glideTo } from '@/theme/glide';
 import { radius, space } from '@/theme/metrics';
 import { motion } from '@/theme/motion';
 import { usePalette } from '@/theme/usePalette';
@@ -11,8 +12,8 @@ export function Placeholder({ rows = 3, height = 64 }: { rows?: number; height?:
   const [opacity] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    const fadeTo = (toValue: number): Animated.CompositeAnimation =>
-      Animated.timing(opacity, { toValue, duration: motion.pulse, useNativeDriver: Platform.OS !== 'web' });
+    const fadeTo = (strength: number): Animated.CompositeAnimation =>
+      glideTo(opacity, strength, motion.pulse);
     const pulse = Animated.loop(Animated.sequence([fadeTo(1), fadeTo(0.3)]), {
       iterations: -1,
       resetBeforeIteration: false,

@@ -1,7 +1,7 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -9,15 +9,14 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/Button';
 import { useBottomClearance } from '@/components/Screen';
 import { radius, shadow, space } from '@/theme/metrics';
-import { motion } from '@/theme/motion';
 import { themedStyles } from '@/theme/usePalette';
 
-import { keptInFrame, MOST_ZOOM, WHOLE, zoomedAbout, type Size } from './zoom';
+import { useZoom } from './useZoom';
+import { MOST_ZOOM, zoomedAbout, type Size } from './zoom';
 
 const BUTTON_STEP = 2;
 const DOUBLE_TAP_STEP = 3;
@@ -34,43 +33,41 @@ interface Props {
 export function ZoomablePhoto({ uri, photo, frame }: Props): ReactElement {
   const styles = useStyles();
   const bottom = useBottomClearance();
-  const zoom = useSharedValue({ ...WHOLE });
-  const duration = motion.overlay;
+  const { drawn, follow, glide } = useZoom(photo, frame);
 
   const pinch = usePinchGesture({
-    onUpdate: ({ scaleChange, focalX, focalY }) => {
-      const next = zoomedAbout(zoom.get(), scaleChange, focalX - frame.width / 2, focalY - frame.height / 2);
-      zoom.set(keptInFrame(next, photo, frame));
-    },
+    onUpdate: ({ scaleChange, focalX, focalY }) =>
+      follow((zoom) => zoomedAbout(zoom, scaleChange, focalX - frame.width / 2, focalY - frame.height / 2)),
   });
   const pan = usePanGesture({
     averageTouches: true,
-    onUpdate: ({ changeX, changeY }) => {
-      const { scale, x, y } = zoom.get();
-      zoom.set(keptInFrame({ scale, x: x + changeX, y: y + changeY }, photo, frame));
-    },
+    onUpdate: ({ changeX, changeY }) =>
+      follow(({ scale, x, y }) => ({ scale, x: x + changeX, y: y + changeY })),
   });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
     maxDistance: space.lg,
-    onActivate: ({ x, y }) => {
-      const factor = zoom.get().scale > 1 ? 1 / MOST_ZOOM : DOUBLE_TAP_STEP;
-      const next = zoomedAbout(zoom.get(), factor, x - frame.width / 2, y - frame.height / 2);
-      zoom.set(withTiming({ ...keptInFrame(next, photo, frame) }, { duration }));
-    },
+    onActivate: ({ x, y }) =>
+      glide((zoom) =>
+        zoomedAbout(
+          zoom,
+          zoom.scale > 1 ? 1 / MOST_ZOOM : DOUBLE_TAP_STEP,
+          x - frame.width / 2,
+          y - frame.height / 2,
+        ),
+      ),
   });
   const gestures = useSimultaneousGestures(pinch, pan, doubleTap);
+  const step = (factor: number): void => glide((zoom) => zoomedAbout(zoom, factor, 0, 0));
 
-  function step(factor: number): void {
-    zoom.set(
-      withTiming({ ...keptInFrame(zoomedAbout(zoom.get(), factor, 0, 0), photo, frame) }, { duration }),
-    );
-  }
-
-  const placed = useAnimatedStyle(() => {
-    const { scale, x, y } = zoom.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale: scale / OVERSIZE }] };
-  });
+  const placed = {
+    transform: [
+      { translateX: drawn.x },
+      { translateY: drawn.y },
+      { scale: drawn.scale },
+      { scale: 1 / OVERSIZE },
+    ],
+  };
   const [width, height] = [photo.width * OVERSIZE, photo.height * OVERSIZE];
   const centred = { width, height, left: (frame.width - width) / 2, top: (frame.height - height) / 2 };
 

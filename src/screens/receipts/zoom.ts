@@ -21,7 +21,6 @@ export function fitted(photo: Size, frame: Size): Size {
 
 /** Moves the photo back so that no edge comes further into the frame than it has to. */
 export function keptInFrame({ scale, x, y }: Zoom, photo: Size, frame: Size): Zoom {
-  'worklet';
   const slackX = Math.max(0, (photo.width * scale - frame.width) / 2);
   const slackY = Math.max(0, (photo.height * scale - frame.height) / 2);
   return { scale, x: Math.min(slackX, Math.max(-slackX, x)), y: Math.min(slackY, Math.max(-slackY, y)) };
@@ -29,7 +28,6 @@ export function keptInFrame({ scale, x, y }: Zoom, photo: Size, frame: Size): Zo
 
 /** What is under the point, measured from the frame's centre, stays under it. */
 export function zoomedAbout(from: Zoom, factor: number, pointX: number, pointY: number): Zoom {
-  'worklet';
   const scale = Math.min(MOST_ZOOM, Math.max(1, from.scale * factor));
   const change = scale / from.scale;
   return { scale, x: pointX - (pointX - from.x) * change, y: pointY - (pointY - from.y) * change };
