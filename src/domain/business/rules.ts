@@ -49,6 +49,13 @@ export function taxedAlike(one: BusinessProfile, other: BusinessProfile): boolea
   return BEARS_ON_TAX.every((setting) => one[setting] === other[setting]);
 }
 
+/** A tax rate that was never set starts again, or a move to pounds would later charge VAT at 0%. */
+export function inCurrency(business: Business, currency: Currency): Business {
+  const neverSet = !business.vatRegistered && business.defaultTaxRate === '0';
+  const defaultTaxRate = neverSet ? startingTaxRate(currency) : business.defaultTaxRate;
+  return withLocalRules({ ...business, currency, defaultTaxRate });
+}
+
 /** A business's own details, without its counters and saved wording. */
 export function profileOf(business: Business): BusinessProfile {
   const {

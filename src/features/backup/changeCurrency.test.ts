@@ -64,3 +64,13 @@ it('turns CIS off outside GBP', async () => {
     cisEnabled: false,
   });
 });
+
+it.each([
+  [{ vatRegistered: false, defaultTaxRate: '0' }, '20'],
+  [{ vatRegistered: true, defaultTaxRate: '0' }, '0'],
+  [{ vatRegistered: false, defaultTaxRate: '13.5' }, '13.5'],
+])('moves %j from euros to pounds with a rate of %s', async (tax, defaultTaxRate) => {
+  const services = await servicesFor({ currency: 'EUR', ...tax });
+  await changeCurrency(services, 'GBP');
+  expect(await services.records.read(({ business }) => business.get())).toMatchObject({ defaultTaxRate });
+});

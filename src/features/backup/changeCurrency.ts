@@ -1,5 +1,5 @@
 import type { Repos } from '@/data/repos';
-import { withLocalRules } from '@/domain/business/rules';
+import { inCurrency } from '@/domain/business/rules';
 import { minorDigits } from '@/domain/common/currency';
 import { refuseIf } from '@/domain/common/refusal';
 import type { Currency } from '@/domain/common/types';
@@ -30,7 +30,7 @@ export function changeCurrency({ records }: Services, to: Currency): Promise<voi
     const business = await repos.business.get();
     refuseIf(await whyNot(repos, business.currency, to), 'currency');
     await repos.amounts.rescale(minorDigits(to) - minorDigits(business.currency));
-    await repos.business.save(withLocalRules({ ...business, currency: to }));
+    await repos.business.save(inCurrency(business, to));
     await refreshDrafts(repos);
   });
 }
