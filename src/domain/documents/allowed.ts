@@ -1,4 +1,5 @@
 // Each rule gives the reason why a thing cannot be done, or null. The button and the write both ask it.
+import { daysBetween } from '@/domain/common/days';
 import type { Day, Id, Minor, Money } from '@/domain/common/types';
 
 import { needsCisAnswer } from './draftTax';
@@ -92,7 +93,8 @@ export function whyNotAmount(amount: Minor, most: Minor, money: Money): string |
 }
 
 /** A day before the invoice is fine: deposits often arrive first. */
-export function whyNotPaidOn(date: Day, today: Day): string | null {
+export function whyNotPaidOn(date: Day, { issueDate }: Document, today: Day): string | null {
+  if (daysBetween(date, issueDate) > 731) return 'That is over two years before the invoice. Check the year.';
   return date > today ? 'That day has not come yet. Record the payment once you have it.' : null;
 }
 

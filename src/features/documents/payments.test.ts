@@ -79,3 +79,13 @@ it('is late from the day after it is due, stays late when part paid, and recover
   expect(await on('2027-02-01')).toEqual(['overdue', 3]);
   expect(await on('2027-01-10')).toEqual(['partPaid', 0]);
 });
+
+it('takes a deposit from last year, and refuses a date that is years before the invoice', async () => {
+  const services = await servicesFor();
+  const id = await addInvoice(services);
+  await expect(addPayment(services, id, 100, { date: '2020-01-01' })).rejects.toMatchObject({
+    field: 'date',
+  });
+  await addPayment(services, id, 100, { date: '2025-11-01' });
+  expect((await documentOf(services, id)).paidMinor).toBe(100);
+});

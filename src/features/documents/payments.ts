@@ -18,7 +18,7 @@ export function savePayment(
     const view = await viewOf(repos, documentId);
     refuseIf(whyNotPay(view));
     refuseIf(whyNotAmount(details.amountMinor, mostPayable(view, id), moneyFor(view)), 'amount');
-    refuseIf(whyNotPaidOn(details.date, clock.today()), 'date');
+    refuseIf(whyNotPaidOn(details.date, view.document, clock.today()), 'date');
 
     const saved = view.payments.find((other) => other.id === id);
     const payment = { createdAt: clock.now(), ...saved, ...details, id, documentId };
