@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { optionsFrom } from '@/components/Chips';
@@ -31,6 +31,7 @@ import { UnitField } from './UnitField';
 import { withDocument, type DocumentProps } from './withDocument';
 
 const KINDS = optionsFrom(LINE_KIND_LABELS);
+const NARROWEST_BUTTON = 110;
 
 export const LineFormScreen = withDocument<'LineForm'>('Line', LineForms);
 
@@ -86,6 +87,7 @@ function LineFields({ view, lineId, optional, onSaved, onAddAnother }: Props): R
   const save = useAction(saveLine);
   const keep = useAction(keepUnfinishedLine);
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const finished = useRef(false);
   // A pause that ends after Save or Back would store the line as unfinished again.
   const problem = useAutosave(form, async (sofar) => {
@@ -121,10 +123,12 @@ function LineFields({ view, lineId, optional, onSaved, onAddAnother }: Props): R
   }
 
   const summary = (
-    <Inline spread style={styles.summary}>
+    <Inline style={styles.summary}>
       <LineTotal control={control} currency={currency} />
       {isNew && (
-        <Button look="plain" label="Save and add another" onPress={() => form.handleSubmit(addAnother)()} />
+        <View style={[styles.another, { flexBasis: NARROWEST_BUTTON * fontScale }]}>
+          <Button look="plain" label="Save and add another" onPress={() => form.handleSubmit(addAnother)()} />
+        </View>
       )}
     </Inline>
   );
@@ -170,5 +174,8 @@ function LineFields({ view, lineId, optional, onSaved, onAddAnother }: Props): R
   );
 }
 
-// The button drops to its own line before the total would break in two.
-const styles = StyleSheet.create({ summary: { flexWrap: 'wrap', rowGap: 0 } });
+// The button gives way, so that the total never breaks in two.
+const styles = StyleSheet.create({
+  summary: { flexWrap: 'wrap', rowGap: 0 },
+  another: { flexGrow: 1, alignItems: 'flex-end' },
+});

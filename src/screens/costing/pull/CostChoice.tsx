@@ -1,6 +1,7 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Fill } from '@/components/Layout';
@@ -13,6 +14,9 @@ import { dotted, formatDay } from '@/lib/common/format';
 import { quantityAt, taxIn } from '@/lib/costing/words';
 import { radius, size } from '@/theme/metrics';
 import { themedStyles } from '@/theme/usePalette';
+
+// With less room than this, in units of the text's size, the price moves under the words.
+const NARROW = 300;
 
 interface Props {
   cost: OfferedCost;
@@ -31,6 +35,13 @@ export function CostChoice({ cost, priceMinor, chosen, onToggle }: Props): React
   const detail = dotted(formatDay(date), quantityAt(kind, qty, money(unitCostMinor)) + less);
   const warning = alsoOn && `Also on ${alsoOn.number ?? `a draft ${alsoOn.type}`}`;
   const price = priceMinor === null ? '—' : money(priceMinor);
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = width / fontScale < NARROW;
+  const amount = (
+    <Text variant="strong" tone={chosen ? 'text' : 'quiet'} figures style={!stacked && styles.price}>
+      {price}
+    </Text>
+  );
 
   return (
     <Tappable
@@ -54,10 +65,9 @@ export function CostChoice({ cost, priceMinor, chosen, onToggle }: Props): React
             {warning}
           </Text>
         )}
+        {stacked && amount}
       </Fill>
-      <Text variant="strong" tone={chosen ? 'text' : 'quiet'} figures style={styles.price}>
-        {price}
-      </Text>
+      {!stacked && amount}
     </Tappable>
   );
 }
