@@ -46,8 +46,10 @@ async function keep({ page }: App, name: string): Promise<void> {
   // Longer than any fade, or a button's rest after a tap.
   await page.waitForTimeout(1000);
   const file = join(ROOT, 'docs', 'screenshots', `${name}.png`);
-  // A palette makes the file a third of the size.
-  execFileSync('convert', ['png:-', '+dither', '-colors', '255', '-strip', `PNG8:${file}`], {
+  // A palette halves the size. Dithering keeps the light theme's shadows soft, and only adds noise to the dark.
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const palette = ['-treedepth', '8', '-dither', isDark ? 'None' : 'FloydSteinberg', '-colors', '255'];
+  execFileSync('convert', ['png:-', ...palette, '-strip', `PNG8:${file}`], {
     input: await page.screenshot(),
   });
 }
