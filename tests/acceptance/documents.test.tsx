@@ -27,7 +27,7 @@ it('check 3: a quote converts to an invoice', async () => {
   await tap('Create invoice');
   await see('Add line');
   await see('Draft invoice');
-  await see('Brickwork, 10 hour × £50.00 · Labour, £500.00');
+  await see('Brickwork, 10 hours × £50.00 · Labour, £500.00');
   await tap('Back');
   await see('Open draft invoice');
   await tap('Back');
