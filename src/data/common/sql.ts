@@ -44,6 +44,11 @@ export function total(amount: SQLWrapper): SQL<number> {
   return sql<number>`coalesce(sum(${amount}), 0)`;
 }
 
+/** A table of any number of items, in its `key` and `value` columns, from one bound value. */
+export function eachOf(items: object): SQL {
+  return sql`json_each(${JSON.stringify(items)})`;
+}
+
 export function within(day: SQLWrapper, { from, to }: DayRange): SQL {
   return sql`${day} between ${from} and ${to}`;
 }

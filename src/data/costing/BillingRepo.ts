@@ -1,13 +1,13 @@
 import { and, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
 
-import type { Database } from '@/data/common/sql';
+import { eachOf, type Database } from '@/data/common/sql';
 import { documents, lineItems } from '@/data/documents/tables';
 import type { Id, Page } from '@/domain/common/types';
 import type { Placement, Placements } from '@/domain/costing/billing';
 import type { EntryKind } from '@/domain/costing/types';
 import type { DocumentStatus, DocumentSummary, DocumentType } from '@/domain/documents/types';
 
-import { eachOf, isInvoiceInForce } from './fragments';
+import { isInvoiceInForce } from './fragments';
 
 const LINK = { labour: 'labourEntryId', material: 'materialEntryId' } as const;
 

@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 
-import type { Database } from '@/data/common/sql';
+import { eachOf, type Database } from '@/data/common/sql';
 import type { Id } from '@/domain/common/types';
 import type { JobSums } from '@/domain/costing/figures';
 
-import { eachOf, isInvoiceInForce } from './fragments';
+import { isInvoiceInForce } from './fragments';
 
 const SIGN = sql`iif(is_refund, -1, 1)`;
 

@@ -1,11 +1,10 @@
 import { and, desc, eq, inArray, lt, max, sql } from 'drizzle-orm';
 
-import { firstOf, insertAll, upsert, type Database } from '@/data/common/sql';
+import { eachOf, firstOf, insertAll, upsert, type Database } from '@/data/common/sql';
 import type { Day, Id, Page } from '@/domain/common/types';
 import type { LabourToBill } from '@/domain/costing/pricing';
 import type { LabourEntry } from '@/domain/costing/types';
 
-import { eachOf } from './fragments';
 import { labourEntries as labour } from './tables';
 
 // A repeated day's rows are made within one millisecond.

@@ -2,7 +2,7 @@ import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { clients } from '@/data/clients/tables';
-import type { Database } from '@/data/common/sql';
+import { eachOf, type Database } from '@/data/common/sql';
 import { jobs } from '@/data/jobs/tables';
 import type { Id } from '@/domain/common/types';
 import type { DraftBasis, DraftFigures } from '@/domain/documents/draftTax';
@@ -24,9 +24,10 @@ export class DraftFiguresRepo {
         document: { id: documents.id, clientId: documents.clientId, choices: documents.choices },
         client: { id: clients.id, deductsCis: clients.deductsCis, reverseCharge: clients.reverseCharge },
         frozen: originals.frozen,
+        // Lines that are taxed alike are added up here, which leaves the totals the same.
         lines: sql`(
-          select json_group_array(json_object('amountMinor', ${amountMinor}, 'kind', ${kind}, 'taxable', json(iif(${taxable}, 'true', 'false'))))
-          from ${lineItems} where ${documentId} = ${documents.id}
+          select json_group_array(json_object('amountMinor', amount, 'kind', kind, 'taxable', json(iif(taxable, 'true', 'false'))))
+          from (select sum(${amountMinor}) amount, ${kind}, ${taxable} from ${lineItems} where ${documentId} = ${documents.id} group by 2, 3)
         )`.mapWith((json: string) => JSON.parse(json) as PricedLine[]),
       })
       .from(documents)
@@ -51,7 +52,7 @@ export class DraftFiguresRepo {
     await this.db
       .update(documents)
       .set(Object.fromEntries(names.map((name) => [name, given(name)])))
-      .from(sql`json_each(${JSON.stringify(drafts)}) as given`)
+      .from(sql`${eachOf(drafts)} as given`)
       .where(
         and(
           eq(documents.id, given('id')),

@@ -1,6 +1,6 @@
 import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
-import { firstOf, insertAll, upsert, within, type Database } from '@/data/common/sql';
+import { eachOf, firstOf, insertAll, upsert, within, type Database } from '@/data/common/sql';
 import { jobs } from '@/data/jobs/tables';
 import type { Currency, DayRange, Id, Page } from '@/domain/common/types';
 import { tripLength } from '@/domain/mileage/distance';
@@ -72,7 +72,7 @@ export class TripsRepo {
     await this.db.run(sql`
       update ${trips}
       set claim_minor = claim.value ->> 1, claim_parts = claim.value -> 2, priced_in = ${pricedIn}
-      from json_each(${JSON.stringify(rows)}) as claim
+      from ${eachOf(rows)} as claim
       where ${trips.id} = claim.value ->> 0`);
   }
 

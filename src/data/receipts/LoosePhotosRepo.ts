@@ -1,6 +1,6 @@
 import { eq, lte, max, sql } from 'drizzle-orm';
 
-import { firstOf, type Database } from '@/data/common/sql';
+import { eachOf, firstOf, type Database } from '@/data/common/sql';
 import type { StoredPath } from '@/domain/common/types';
 
 import { loosePhotos } from './tables';
@@ -14,9 +14,7 @@ export class LoosePhotosRepo {
 
   /** Each must be a new path, which no receipt names. */
   async expect(paths: readonly StoredPath[]): Promise<void> {
-    await this.db.run(
-      sql`insert or replace into ${loosePhotos} (path) select value from json_each(${JSON.stringify(paths)})`,
-    );
+    await this.db.run(sql`insert or replace into ${loosePhotos} (path) select value from ${eachOf(paths)}`);
   }
 
   async has(path: StoredPath): Promise<boolean> {
@@ -33,8 +31,6 @@ export class LoosePhotosRepo {
   }
 
   async forget(paths: StoredPath[]): Promise<void> {
-    await this.db
-      .delete(loosePhotos)
-      .where(sql`path in (select value from json_each(${JSON.stringify(paths)}))`);
+    await this.db.delete(loosePhotos).where(sql`path in (select value from ${eachOf(paths)})`);
   }
 }

@@ -1,6 +1,6 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
-import { total, within, type Database } from '@/data/common/sql';
+import { eachOf, total, within, type Database } from '@/data/common/sql';
 import { jobs } from '@/data/jobs/tables';
 import { monthOf } from '@/domain/common/days';
 import type { Minor, Month, Page } from '@/domain/common/types';
@@ -38,7 +38,7 @@ function withTotals(rows: Row[], totals: MonthTotal[]): ListedReceipt[] {
 
 /** The plus has SQLite fetch these few rows, and not go through every date. */
 const among = (rowids: number[], since: Month): SQL =>
-  sql`${rowid} in (select value from json_each(${JSON.stringify(rowids)})) and +${date} >= ${since}`;
+  sql`${rowid} in (select value from ${eachOf(rowids)}) and +${date} >= ${since}`;
 
 export class ReceiptListRepo {
   private readonly words: WordIndex;
@@ -70,9 +70,9 @@ export class ReceiptListRepo {
     const spent = chosen
       ? sql`(select ${SPENT} from ${receipts} where ${chosen} and ${date} between m.month || '-01' and m.month || '-31')`
       : sql`m.spent_minor`;
-    const months = JSON.stringify(rows.map((row) => monthOf(row.date)));
+    const months = rows.map((row) => monthOf(row.date));
     const totals = await this.db.values<MonthTotal>(
-      sql`select m.month, ${spent} from ${receiptMonths} m where m.month in (select value from json_each(${months}))`,
+      sql`select m.month, ${spent} from ${receiptMonths} m where m.month in (select value from ${eachOf(months)})`,
     );
     return withTotals(rows, totals);
   }

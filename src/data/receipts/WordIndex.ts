@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import type { Database } from '@/data/common/sql';
+import { eachOf, type Database } from '@/data/common/sql';
 import type { Month } from '@/domain/common/types';
 import type { Receipt } from '@/domain/receipts/types';
 import { wordsOf } from '@/domain/receipts/words';
@@ -36,14 +36,14 @@ export class WordIndex {
     }
     for (const [block, places] of blocks) {
       await this.db.run(sql`
-        insert into ${receiptWords} select ${block}, key, value from json_each(${JSON.stringify(places)}) order by key
+        insert into ${receiptWords} select ${block}, key, value from ${eachOf(places)} order by key
         on conflict do update set places = places || excluded.places`);
     }
   }
 
   async remove(entry: Entry): Promise<void> {
     const itsRows = sql`block = ${blockOf(entry.rowid)}
-      and word in (select value from json_each(${JSON.stringify(wordsIn(entry))}))`;
+      and word in (select value from ${eachOf(wordsIn(entry))})`;
     await this.db.run(sql`delete from ${receiptWords} where ${itsRows} and places = ${placeOf(entry)}`);
     await this.db.run(
       sql`update ${receiptWords} set places = replace(places, ${placeOf(entry)}, '') where ${itsRows}`,
@@ -63,7 +63,7 @@ export class WordIndex {
     const placesWith = (start: string): SQL => sql`(select group_concat(places, '') from ${receiptWords}
       where block = b.value and word >= ${start} and word < ${`${start}\ufffd`})`;
     const rows = await this.db.values<[block: number, ...places: (string | null)[]]>(
-      sql`select b.value, ${sql.join(starts.map(placesWith), sql`, `)} from json_each(${JSON.stringify(blocks)}) b`,
+      sql`select b.value, ${sql.join(starts.map(placesWith), sql`, `)} from ${eachOf(blocks)} b`,
     );
     return rows.flatMap(([block, ...lists]) => placesInAll(lists).map((place) => block * BLOCK_SIZE + place));
   }
