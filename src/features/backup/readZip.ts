@@ -118,6 +118,7 @@ export async function readEntry(file: ByteReader, entry: ZipEntry): Promise<Uint
   const start = entry.offset + SIZE.local + numberAt(header, 26, 2) + numberAt(header, 28, 2);
   const packed = await readExactly(file, start, entry.packedSize);
   const content = entry.method === METHOD.deflated ? inflate(packed, entry.size) : packed;
-  if (content.length !== entry.size || pack(content, false).crc !== entry.crc) throw badBackup('damaged');
+  if (content.length !== entry.size || (await pack(content, false)).crc !== entry.crc)
+    throw badBackup('damaged');
   return content;
 }

@@ -40,12 +40,22 @@ it('writes what another zip reader reads, and reads it back itself', async () =>
   );
 });
 
+it('packs a long file in steps, and it comes out whole', async () => {
+  const services = await freshServices();
+  const content = strToU8(Array.from({ length: 100_000 }, (_row, at) => `row ${at}`).join('\n'));
+  const progress = jest.fn(async () => undefined);
+  await writeZip(services, 'long.zip', (zip) => zip.add('long.csv', content, progress));
+  const file = readerOn(readFileSync(services.files.onDisk('long.zip')));
+  expect(Buffer.compare(await readEntry(file, (await listEntries(file))![0]), content)).toBe(0);
+  expect(progress).toHaveBeenCalledTimes(3);
+});
+
 it('finds an entry that lies past 4 GB', async () => {
   const offset = 5 * 2 ** 30;
   const content = strToU8('a photo');
   const entry = {
     name: 'far.jpg',
-    ...pack(content, false),
+    ...(await pack(content, false)),
     size: content.length,
     packedSize: content.length,
     offset,

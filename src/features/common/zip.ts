@@ -1,12 +1,21 @@
 import { strToU8 } from 'fflate';
 
+import type { Progress } from '@/domain/common/progress';
 import type { StoredPath } from '@/domain/common/types';
-import { centralHeader, ending, joined, localHeader, pack, type ZipEntry } from '@/lib/common/zipFormat';
+import {
+  centralHeader,
+  ending,
+  joined,
+  localHeader,
+  pack,
+  type Packed,
+  type ZipEntry,
+} from '@/lib/common/zipFormat';
 import type { Services } from '@/store/services';
 
 export interface ZipWriter {
   /** Compressed. */
-  add(name: string, content: string | Uint8Array): Promise<void>;
+  add(name: string, content: string | Uint8Array, progress?: Progress): Promise<void>;
   /** Not compressed, as photos already are. False when the file is missing. */
   addStored(name: string, path: StoredPath): Promise<boolean>;
 }
@@ -22,23 +31,26 @@ export async function writeZip(
   const directory: Uint8Array[] = [];
   let offset = 0;
 
-  async function append(name: string, content: Uint8Array, compress: boolean): Promise<void> {
-    const { crc, method, packed } = pack(content, compress);
-    const packedSize = packed.reduce((length, chunk) => length + chunk.length, 0);
-    const entry: ZipEntry = { name, crc, method, size: content.length, packedSize, offset };
+  async function append(name: string, size: number, { crc, method, chunks }: Packed): Promise<void> {
+    const packedSize = chunks.reduce((length, chunk) => length + chunk.length, 0);
+    const entry: ZipEntry = { name, crc, method, size, packedSize, offset };
     const header = localHeader(entry, made);
-    for (const chunk of [header, ...packed]) await writer.write(chunk);
+    for (const chunk of [header, ...chunks]) await writer.write(chunk);
     directory.push(centralHeader(entry, made));
     offset += header.length + packedSize;
   }
 
   try {
     await fill({
-      add: (name, content) => append(name, typeof content === 'string' ? strToU8(content) : content, true),
+      async add(name, content, progress) {
+        const bytes = typeof content === 'string' ? strToU8(content) : content;
+        await append(name, bytes.length, await pack(bytes, true, progress));
+      },
       async addStored(name, source) {
         const reader = await files.openReader(source);
         if (reader === null) return false;
-        await append(name, await reader.read(0, reader.size).finally(() => reader.close()), false);
+        const bytes = await reader.read(0, reader.size).finally(() => reader.close());
+        await append(name, bytes.length, await pack(bytes, false));
         return true;
       },
     });

@@ -90,12 +90,16 @@ export async function makeAccountantZip(
     const photos = await addPhotos(zip, expenses, currency, stage(progress, 0.1, 0.85));
     missingPhotos = expenses.filter(({ imageUri }) => imageUri !== null).length - photos.size;
 
-    const addCsv = async (title: string, csv: Promise<Uint8Array>): Promise<void> =>
-      zip.add(`${exportName(title, period)}.csv`, await csv);
-    await addCsv('Income', incomeCsv(income, currency, stage(progress, 0.85, 0.87)));
-    await addCsv('Invoices', invoicesCsv(invoices, currency, stage(progress, 0.87, 0.89)));
-    await addCsv('Expenses', expensesCsv(expenses, currency, stage(progress, 0.89, 0.92), photos));
-    await addCsv('Mileage', mileageCsv(mileage, currency, stage(progress, 0.92, 0.95)));
+    const csvs: Record<string, (writing: Progress) => Promise<Uint8Array>> = {
+      Income: (writing) => incomeCsv(income, currency, writing),
+      Invoices: (writing) => invoicesCsv(invoices, currency, writing),
+      Expenses: (writing) => expensesCsv(expenses, currency, writing, photos),
+      Mileage: (writing) => mileageCsv(mileage, currency, writing),
+    };
+    for (const [at, [title, make]] of Object.entries(csvs).entries()) {
+      const its = stage(stage(progress, 0.85, 0.95), at / 4, (at + 1) / 4);
+      await zip.add(`${exportName(title, period)}.csv`, await make(stage(its, 0, 0.5)), stage(its, 0.5, 1));
+    }
 
     const summary = summaryHtml(books, { included: photos.size, missing: missingPhotos }, heading);
     await addPrinted(services, zip, summary, exportPath('Summary', period));

@@ -2,6 +2,8 @@
 // photos pass, so the headers are written here, in the Zip64 form where they need it (PKWARE APPNOTE 4.3).
 import { strToU8, ZipDeflate, ZipPassThrough } from 'fflate';
 
+import type { Progress } from '@/domain/common/progress';
+
 export const SIGNATURE = {
   local: 0x04034b50,
   central: 0x02014b50,
@@ -45,15 +47,26 @@ function littleEndian(...fields: Field[]): Uint8Array {
   );
 }
 
-export function pack(
-  content: Uint8Array,
-  compress: boolean,
-): { crc: number; method: number; packed: Uint8Array[] } {
+export interface Packed {
+  crc: number;
+  method: number;
+  chunks: Uint8Array[];
+}
+
+const PACKING_STEP = 256 * 1024;
+
+/** Works a slice at a time, as a year's CSV would otherwise hold up the screen. */
+export async function pack(content: Uint8Array, compress: boolean, progress?: Progress): Promise<Packed> {
   const packer = compress ? new ZipDeflate('', { level: 1 }) : new ZipPassThrough('');
-  const packed: Uint8Array[] = [];
-  packer.ondata = (_error, chunk) => packed.push(chunk);
-  packer.push(content, true);
-  return { crc: packer.crc >>> 0, method: packer.compression, packed };
+  const chunks: Uint8Array[] = [];
+  packer.ondata = (_error, chunk) => chunks.push(chunk);
+  let at = 0;
+  for (; content.length - at > PACKING_STEP; at += PACKING_STEP) {
+    packer.push(content.subarray(at, at + PACKING_STEP), false);
+    await progress?.(at / content.length);
+  }
+  packer.push(content.subarray(at), true);
+  return { crc: packer.crc >>> 0, method: packer.compression, chunks };
 }
 
 function sharedFields(
