@@ -23,7 +23,7 @@ interface ChipProps {
   role?: 'radio' | 'button';
 }
 
-export function Chip({ label, selected = false, onPress, role = 'button' }: ChipProps): ReactElement {
+function Chip({ label, selected = false, onPress, role = 'button' }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable

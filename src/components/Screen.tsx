@@ -12,7 +12,7 @@ import { IconButton } from './Button';
 import { Text } from './Text';
 import { useKeyboardOpen } from './useKeyboardOpen';
 
-export interface ScreenProps {
+interface ScreenProps {
   title: string;
   /** Up to two icon buttons, at the top right. */
   actions?: ReactNode;

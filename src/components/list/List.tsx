@@ -24,6 +24,8 @@ interface ListProps<Item> {
   subject?: string;
 }
 
+// As on a phone. A browser would draw twice as far, and take longer to open each list.
+const DRAWN_AHEAD = 250;
 // FlashList would otherwise keep a row that is added at the top out of sight.
 const STAY_AT_OFFSET = { disabled: true };
 
@@ -58,6 +60,7 @@ export function List<Item>({
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={whenEmpty}
         onEndReached={onNearEnd}
+        drawDistance={DRAWN_AHEAD}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={STAY_AT_OFFSET}
         keyboardShouldPersistTaps="handled"

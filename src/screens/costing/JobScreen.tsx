@@ -2,6 +2,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { BelowTheFold } from '@/components/BelowTheFold';
 import { Button, IconButton } from '@/components/Button';
 import { useFeedback } from '@/components/feedback/context';
 import { Column } from '@/components/Layout';
@@ -69,9 +70,11 @@ export function JobScreen({ route, navigation }: RouteProps<'Job'>): ReactElemen
               )}
               <JobSummary figures={job.figures} />
             </Column>
-            {SECTIONS.map((name) => (
-              <JobSection key={name} name={name} overview={overview} adders={adders[name]} />
-            ))}
+            <BelowTheFold>
+              {SECTIONS.map((name) => (
+                <JobSection key={name} name={name} overview={overview} adders={adders[name]} />
+              ))}
+            </BelowTheFold>
           </Screen>
         );
       }}
