@@ -39,5 +39,7 @@ const { useTodayQuery } = api.injectEndpoints({
 /** Changes at midnight and when the app comes back on a later day. */
 export function useToday(): Day {
   const { clock } = useServices();
-  return useTodayQuery().data ?? clock.today();
+  // Only the day is watched, or every row that shows one would be drawn again at each write.
+  const { day } = useTodayQuery(undefined, { selectFromResult: ({ data }) => ({ day: data }) });
+  return day ?? clock.today();
 }

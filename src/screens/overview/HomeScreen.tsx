@@ -3,6 +3,7 @@ import Files from 'lucide-react-native/icons/files';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { BelowTheFold } from '@/components/BelowTheFold';
 import { IconButton } from '@/components/Button';
 import { Group, Section } from '@/components/Card';
 import { Row } from '@/components/list/Row';
@@ -49,7 +50,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
               <EmptyState {...NO_JOBS} action={createJob} />
             )}
             <BackupReminder />
-            {home.hasJobs && <Activity {...home} />}
+            <BelowTheFold>{home.hasJobs && <Activity {...home} />}</BelowTheFold>
           </>
         )}
       </Loaded>
