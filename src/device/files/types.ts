@@ -40,6 +40,6 @@ export interface Files {
   openWriter(path: StoredPath): Promise<ByteWriter>;
   /** Lets the builder choose a file of any type from outside the app. Null when they cancel. */
   pick(): Promise<ByteReader | null>;
-  /** Removes the temporary copies made before a time, in milliseconds since 1970. Only a phone has any. */
+  /** Removes the temporary copies made before a time, in milliseconds since 1970. Only a phone makes them. */
   clearTemporary?(before: number): Promise<void>;
 }
