@@ -1,11 +1,11 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 
-import { firstOf, holdsWords, upsert, type Database } from '@/data/common/sql';
+import { firstOf, holdsWord, upsert, type Database } from '@/data/common/sql';
 import { documents } from '@/data/documents/tables';
 import { jobs } from '@/data/jobs/tables';
 import type { ClientLinks } from '@/domain/clients/rules';
 import type { Client } from '@/domain/clients/types';
-import { searchable } from '@/domain/common/search';
+import { searchable, searchWords } from '@/domain/common/search';
 import type { Id, Page } from '@/domain/common/types';
 
 import { clients } from './tables';
@@ -23,7 +23,7 @@ export class ClientsRepo {
     return this.db
       .select(clientColumns)
       .from(clients)
-      .where(holdsWords(search, clients.searchText))
+      .where(and(...searchWords(search).map((word) => holdsWord(clients.searchText, word))))
       .orderBy(clients.searchText)
       .limit(limit)
       .offset(offset);

@@ -1,8 +1,7 @@
-import { and, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { searchWords } from '@/domain/common/search';
 import type { DayRange } from '@/domain/common/types';
 
 export type Database = SqliteRemoteDatabase;
@@ -53,8 +52,11 @@ export function within(day: SQLWrapper, { from, to }: DayRange): SQL {
   return sql`${day} between ${from} and ${to}`;
 }
 
-/** Every word of the search is in one of the columns, which hold `searchable` text. */
-export function holdsWords(search: string, ...columns: SQLWrapper[]): SQL | undefined {
-  const holds = (word: string): SQL[] => columns.map((column) => sql`instr(${column}, ${word}) > 0`);
-  return and(...searchWords(search).map((word) => sql`(${sql.join(holds(word), sql` or `)})`));
+/** The column holds `searchable` text, and the word is one of `searchWords`. */
+export function holdsWord(column: SQLWrapper, word: string): SQL {
+  return sql`instr(${column}, ${word}) > 0`;
+}
+
+export function jsonFlag(flag: SQLWrapper): SQL {
+  return sql`json(iif(${flag}, 'true', 'false'))`;
 }

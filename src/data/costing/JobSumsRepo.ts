@@ -1,12 +1,14 @@
 import { sql } from 'drizzle-orm';
 
 import { eachOf, type Database } from '@/data/common/sql';
+import { negativeIfRefund } from '@/data/receipts/refunds';
+import { receipts } from '@/data/receipts/tables';
 import type { Id } from '@/domain/common/types';
 import type { JobSums } from '@/domain/costing/figures';
 
 import { isInvoiceInForce } from './fragments';
 
-const SIGN = sql`iif(is_refund, -1, 1)`;
+const SPENT = negativeIfRefund(receipts.totalMinor);
 
 // Each part is one pass over an index that starts with the job.
 const JOB_SUMS = sql`json_object(
@@ -23,11 +25,11 @@ const JOB_SUMS = sql`json_object(
   'receipts', json((
     select json_object(
       'count', count(*),
-      'reclaimableMinor', coalesce(sum(${SIGN} * tax_minor) filter (where tax_reclaimable), 0),
-      'materials', coalesce(sum(${SIGN} * total_minor) filter (where category = 'materials'), 0),
-      'fuel', coalesce(sum(${SIGN} * total_minor) filter (where category = 'fuel'), 0),
-      'tools', coalesce(sum(${SIGN} * total_minor) filter (where category = 'tools'), 0),
-      'other', coalesce(sum(${SIGN} * total_minor) filter (where category = 'other'), 0))
+      'reclaimableMinor', coalesce(sum(${negativeIfRefund(receipts.taxMinor)}) filter (where tax_reclaimable), 0),
+      'materials', coalesce(sum(${SPENT}) filter (where category = 'materials'), 0),
+      'fuel', coalesce(sum(${SPENT}) filter (where category = 'fuel'), 0),
+      'tools', coalesce(sum(${SPENT}) filter (where category = 'tools'), 0),
+      'other', coalesce(sum(${SPENT}) filter (where category = 'other'), 0))
     from receipts where job_id = job.value)),
   'sharedReceipts', json((
     select json_group_array(json_object(

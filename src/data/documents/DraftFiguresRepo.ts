@@ -2,7 +2,7 @@ import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { clients } from '@/data/clients/tables';
-import { eachOf, type Database } from '@/data/common/sql';
+import { eachOf, jsonFlag, type Database } from '@/data/common/sql';
 import { jobs } from '@/data/jobs/tables';
 import type { Id } from '@/domain/common/types';
 import type { DraftBasis, DraftFigures } from '@/domain/documents/draftTax';
@@ -26,7 +26,7 @@ export class DraftFiguresRepo {
         frozen: originals.frozen,
         // Lines that are taxed alike are added up here, which leaves the totals the same.
         lines: sql`(
-          select json_group_array(json_object('amountMinor', amount, 'kind', kind, 'taxable', json(iif(taxable, 'true', 'false'))))
+          select json_group_array(json_object('amountMinor', amount, 'kind', kind, 'taxable', ${jsonFlag(sql`taxable`)}))
           from (select sum(${amountMinor}) amount, ${kind}, ${taxable} from ${lineItems} where ${documentId} = ${documents.id} group by 2, 3)
         )`.mapWith((json: string) => JSON.parse(json) as PricedLine[]),
       })

@@ -5,12 +5,13 @@ import { total, within, type Database } from '@/data/common/sql';
 import { materialEntries } from '@/data/costing/tables';
 import { documents, payments } from '@/data/documents/tables';
 import { trips } from '@/data/mileage/tables';
+import { negativeIfRefund } from '@/data/receipts/refunds';
 import { receipts } from '@/data/receipts/tables';
 import { sumOf } from '@/domain/common/money';
 import type { Day, DayRange } from '@/domain/common/types';
 import type { DataSet, Extent } from '@/domain/exports/types';
 
-import { HAS_NO_RECEIPT, IS_ISSUED_INVOICE, negativeIfRefund } from './counted';
+import { HAS_NO_RECEIPT, IS_ISSUED_INVOICE } from './counted';
 
 interface Source {
   day: SQLiteColumn;

@@ -2,19 +2,20 @@ import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { clients } from '@/data/clients/tables';
-import { total, type Database } from '@/data/common/sql';
+import { jsonFlag, total, type Database } from '@/data/common/sql';
 import { materialEntries } from '@/data/costing/tables';
 import { documents, payments } from '@/data/documents/tables';
 import { jobs } from '@/data/jobs/tables';
 import { trips } from '@/data/mileage/tables';
+import { negativeIfRefund } from '@/data/receipts/refunds';
 import { receipts } from '@/data/receipts/tables';
 import type { DayRange } from '@/domain/common/types';
 import type { Totals } from '@/domain/documents/types';
 import type { ExpenseRow, InvoicePayment, IssuedInvoice, LoggedTrip, Position } from '@/domain/exports/types';
 import type { Place } from '@/domain/mileage/types';
 
-import { HAS_NO_RECEIPT, IS_ISSUED_INVOICE, negativeIfRefund } from './counted';
-import { jsonFlag, jsonRow, parsedRows } from './jsonRows';
+import { HAS_NO_RECEIPT, IS_ISSUED_INVOICE } from './counted';
+import { jsonRow, parsedRows } from './jsonRows';
 
 /** The next `limit` rows within `days`. Going on from the last row keeps late slices as quick as early ones. */
 export interface Slice<Last> {

@@ -1,14 +1,8 @@
 // What counts in an export, written once for the screen's figures and the files' rows.
-import { isNull, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { isNull, sql } from 'drizzle-orm';
 
 import { materialEntries } from '@/data/costing/tables';
 import { documents } from '@/data/documents/tables';
-import { receipts } from '@/data/receipts/tables';
-
-export function negativeIfRefund(amount: SQLiteColumn): SQL<number> {
-  return sql<number>`case when ${receipts.isRefund} then -${amount} else ${amount} end`;
-}
 
 /** A material that has a receipt is exported as that receipt. */
 export const HAS_NO_RECEIPT = isNull(materialEntries.receiptId);

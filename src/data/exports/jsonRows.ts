@@ -9,10 +9,6 @@ export function jsonRow<Row>(fields: Record<keyof Row, SQLWrapper>): SQL<Row> {
   return sql<Row>`json_object(${sql.join(pairs, sql`, `)})`;
 }
 
-export function jsonFlag(flag: SQLWrapper): SQL {
-  return sql`json(iif(${flag}, 'true', 'false'))`;
-}
-
 export async function parsedRows<Row>(
   query: PromiseLike<{ row: Row }[]> & { values(): unknown },
 ): Promise<Row[]> {

@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 
 import { clients } from '@/data/clients/tables';
-import { firstOf, upsert, type Database } from '@/data/common/sql';
+import { firstOf, holdsWord, upsert, type Database } from '@/data/common/sql';
 import { searchable, searchWords } from '@/domain/common/search';
 import type { Id, Page } from '@/domain/common/types';
 import type { Job, JobFilter, JobWithClient } from '@/domain/jobs/types';
@@ -27,8 +27,8 @@ export class JobsRepo {
   /** Newest first. */
   list({ search, status }: JobFilter, { limit, offset }: Page): Promise<JobWithClient[]> {
     // Each word's clients are found once, so a job that does not match costs one step of the index.
-    const holds = (word: string): SQL => sql`(instr(${jobs.searchText}, ${word}) > 0 or +${jobs.clientId} in
-      (select ${clients.id} from ${clients} where instr(${clients.searchText}, ${word}) > 0))`;
+    const holds = (word: string): SQL => sql`(${holdsWord(jobs.searchText, word)} or +${jobs.clientId} in
+      (select ${clients.id} from ${clients} where ${holdsWord(clients.searchText, word)}))`;
     return this.db
       .select(withClient)
       .from(jobs)

@@ -1,7 +1,7 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { clients } from '@/data/clients/tables';
-import { holdsWords, within } from '@/data/common/sql';
+import { holdsWord, within } from '@/data/common/sql';
 import { documents } from '@/data/documents/tables';
 import { jobs } from '@/data/jobs/tables';
 import { searchWords } from '@/domain/common/search';
@@ -41,12 +41,12 @@ export function worth(filter: ListFilter): SQL {
 /** SQLite would sort thousands of matches to show thirty. A unary plus makes it read in date order instead. */
 const unindexed = (condition: SQL): SQL => sql`+(${condition})`;
 
-function holdsWord(word: string): SQL {
+function matchesWord(word: string): SQL {
   const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
   return sql`(
     ${number} like ${pattern} escape '!'
-    or ${jobId} in (select id from ${jobs} where ${holdsWords(word, jobs.searchText)})
-    or ${clientId} in (select id from ${clients} where ${holdsWords(word, clients.searchText)})
+    or ${jobId} in (select id from ${jobs} where ${holdsWord(jobs.searchText, word)})
+    or ${clientId} in (select id from ${clients} where ${holdsWord(clients.searchText, word)})
   )`;
 }
 
@@ -55,5 +55,5 @@ export function listed({ search, type: onlyType, filter }: DocumentSearch, asOf:
   const conditions = onlyType === null ? [] : [unindexed(eq(type, onlyType))];
   if (filter !== null)
     conditions.push(isOwed(filter) ? passes(filter, asOf) : unindexed(passes(filter, asOf)));
-  return and(...conditions, ...searchWords(search).map(holdsWord));
+  return and(...conditions, ...searchWords(search).map(matchesWord));
 }

@@ -7,13 +7,14 @@ import type { Minor, Month, Page } from '@/domain/common/types';
 import type { ListedReceipt, ReceiptFilter } from '@/domain/receipts/types';
 import { wordStartsOf } from '@/domain/receipts/words';
 
+import { negativeIfRefund } from './refunds';
 import { receiptMonths, receipts } from './tables';
 import { blockOf, rowid, WordIndex } from './WordIndex';
 
 const { id, supplier, date, totalMinor, category, isRefund, imageUri, createdAt } = receipts;
 const ROW = { id, supplier, date, totalMinor, category, isRefund, imageUri, jobName: jobs.name };
 const NEWEST_FIRST = sql`${date} desc, ${createdAt} desc`;
-const SPENT = total(sql`iif(${isRefund}, -1, 1) * ${totalMinor}`);
+const SPENT = total(negativeIfRefund(totalMinor));
 
 // A search that has not filled its page looks this many times further back.
 const WIDENING = 4;
