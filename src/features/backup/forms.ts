@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { isCurrency } from '@/domain/common/currency';
 import type { Currency } from '@/domain/common/types';
+import { currencyCode } from '@/features/common/fields';
 
 interface CurrencyForm {
   currency: Currency;
 }
 
 export const currencySchema: z.ZodType<CurrencyForm, CurrencyForm> = z.object({
-  currency: z.string().refine(isCurrency, 'Choose a currency.'),
+  currency: currencyCode(),
 });

@@ -9,9 +9,17 @@ import {
   profileOf,
 } from '@/domain/business/rules';
 import type { Business, BusinessProfile, Numbering, SavedWording } from '@/domain/business/types';
-import { followsUkRules, isCurrency } from '@/domain/common/currency';
+import { followsUkRules } from '@/domain/common/currency';
 import { readPercent, readWhole } from '@/domain/common/typed';
-import { email, optionalText, phone, requiredText, typed, type AsTyped } from '@/features/common/fields';
+import {
+  currencyCode,
+  email,
+  optionalText,
+  phone,
+  requiredText,
+  typed,
+  type AsTyped,
+} from '@/features/common/fields';
 
 export type ProfileForm = AsTyped<BusinessProfile, 'paymentTermsDays'>;
 type NumberingForm = AsTyped<Numbering, 'nextQuoteNo' | 'nextInvoiceNo'>;
@@ -33,7 +41,7 @@ export function profileSchema({
     address: optionalText(),
     phone: phone(),
     email: email(),
-    currency: z.string().refine(isCurrency, 'Choose a currency.'),
+    currency: currencyCode(),
     vatRegistered: z.boolean(),
     vatNumber: optionalText().refine(
       (text) => !(inUk && vatRegistered) || isUkVatNumber(text),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isCurrency } from '@/domain/common/currency';
 import { isDay } from '@/domain/common/days';
 import { MAX_TEXT_LENGTH } from '@/domain/common/limits';
 import { readAmount, type Reading } from '@/domain/common/typed';
@@ -37,6 +38,10 @@ export function amount(currency: Currency): Field<Minor> {
 /** Left empty, it is 0. */
 export function optionalAmount(currency: Currency): Field<Minor> {
   return typed((text) => readAmount(text.trim() === '' ? '0' : text, currency));
+}
+
+export function currencyCode(): Field<Currency> {
+  return z.string().refine(isCurrency, 'Choose a currency.');
 }
 
 export function day(): Field<Day> {

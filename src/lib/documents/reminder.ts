@@ -1,14 +1,11 @@
-import type { Minor } from '@/domain/common/types';
+import type { Money } from '@/domain/common/types';
 import { partiesOf } from '@/domain/documents/drafts';
 import { balanceOf } from '@/domain/documents/status';
 import type { DocumentView } from '@/domain/documents/types';
 import { formatDay } from '@/lib/common/format';
 
 /** It gives today's bank details, as an account named on an old invoice may have closed. */
-export function reminderFor(
-  view: DocumentView,
-  money: (amount: Minor) => string,
-): { subject: string; text: string } {
+export function reminderFor(view: DocumentView, money: Money): { subject: string; text: string } {
   const { document, business } = view;
   const { client, job, business: asIssued } = partiesOf(view);
   const bankDetails = business.bankDetails || asIssued.bankDetails;

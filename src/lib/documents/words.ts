@@ -1,4 +1,4 @@
-import type { Minor } from '@/domain/common/types';
+import type { Money } from '@/domain/common/types';
 import type { Document, LineEntry } from '@/domain/documents/types';
 import { counted, formatNumber } from '@/lib/common/format';
 
@@ -17,7 +17,7 @@ export function unitOf({ qty, unit }: Pick<LineEntry, 'qty' | 'unit'>): string {
 }
 
 /** `12.5 m² × £50.00`, `8 hours × £27.50` or `10 × £4.00`. */
-export function lineSum(line: LineEntry, money: (amount: Minor) => string): string {
+export function lineSum(line: LineEntry, money: Money): string {
   const unit = line.unit === 'each' ? '' : unitOf(line);
   return `${`${formatNumber(line.qty)} ${unit}`.trim()} × ${money(line.unitPriceMinor)}`;
 }

@@ -1,12 +1,9 @@
 import type { Question } from '@/components/feedback/context';
-import type { Minor } from '@/domain/common/types';
+import type { Money } from '@/domain/common/types';
 import type { ReceiptDetails } from '@/domain/receipts/types';
 import { formatDay, formatNumber } from '@/lib/common/format';
 
-export function saveTwice(
-  { supplier, date, totalMinor }: ReceiptDetails,
-  money: (amount: Minor) => string,
-): Question {
+export function saveTwice({ supplier, date, totalMinor }: ReceiptDetails, money: Money): Question {
   const from = supplier === '' ? '' : ` from ${supplier}`;
   return {
     title: 'Is this the same one again?',

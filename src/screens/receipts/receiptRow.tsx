@@ -5,7 +5,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 
 import type { Glyph } from '@/components/Icon';
 import type { RowProps } from '@/components/list/Row';
-import type { Minor } from '@/domain/common/types';
+import type { Money } from '@/domain/common/types';
 import { spentOn } from '@/domain/receipts/rules';
 import type { Category, ReceiptSummary } from '@/domain/receipts/types';
 import { dotted, formatDay } from '@/lib/common/format';
@@ -27,7 +27,7 @@ const ICONS: Record<Category, Glyph> = {
   other: ReceiptText,
 };
 
-export function receiptRow(receipt: ReceiptSummary, money: (amount: Minor) => string): RowProps {
+export function receiptRow(receipt: ReceiptSummary, money: Money): RowProps {
   const { supplier, date, category, isRefund, imageUri, jobName } = receipt;
   return {
     title: receiptTitle(receipt),

@@ -1,9 +1,8 @@
+import type { Money } from '@/domain/common/types';
 import type { PrintableDocument } from '@/domain/documents/types';
 import { formatDay } from '@/lib/common/format';
 import { html, type Html } from '@/lib/common/html';
 import { asTyped } from '@/lib/common/page';
-
-import type { Money } from './money';
 
 /** What the client does next. It stands beside the totals. */
 export function nextStep({ document, parties }: PrintableDocument): Html | null {

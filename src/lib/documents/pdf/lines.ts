@@ -1,4 +1,5 @@
 import { taxLabel } from '@/domain/common/currency';
+import type { Money } from '@/domain/common/types';
 import type { LineItem, PrintableDocument } from '@/domain/documents/types';
 import { formatNumber } from '@/lib/common/format';
 import { html, type Html } from '@/lib/common/html';
@@ -6,7 +7,7 @@ import { LINE_KIND_LABELS } from '@/lib/common/labels';
 import { unitOf } from '@/lib/documents/words';
 import { asTyped } from '@/lib/common/page';
 
-import { taxWord, type Money } from './money';
+import { taxWord } from './money';
 
 /** Only a short row is kept whole. Moving a long one to the next page would leave a hole behind it. */
 function isLong({ description }: LineItem): boolean {

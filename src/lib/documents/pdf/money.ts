@@ -1,10 +1,8 @@
 import { followsUkRules } from '@/domain/common/currency';
 import { atFaceValue } from '@/domain/common/faceValue';
 import { toMajor } from '@/domain/common/money';
-import type { Currency, Minor } from '@/domain/common/types';
+import type { Currency, Money } from '@/domain/common/types';
 import { formatMoney, formatNumber } from '@/lib/common/format';
-
-export type Money = (amount: Minor) => string;
 
 /** Formats amounts that are stored in today's currency as the document's own. */
 export function moneyAsIssued(storedIn: Currency, issuedIn: Currency): Money {

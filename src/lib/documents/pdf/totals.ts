@@ -1,12 +1,12 @@
 import { taxLabel } from '@/domain/common/currency';
-import type { Minor } from '@/domain/common/types';
+import type { Minor, Money } from '@/domain/common/types';
 import { balanceOf } from '@/domain/documents/status';
 import { labourOf, subtotalOf } from '@/domain/documents/totals';
 import type { Document, PrintableDocument } from '@/domain/documents/types';
 import { formatDay } from '@/lib/common/format';
 import { html, type Html } from '@/lib/common/html';
 
-import { taxWord, type Money } from './money';
+import { taxWord } from './money';
 
 interface Sum {
   label: string;
