@@ -1,7 +1,6 @@
 // Remakes docs/screenshots from the built app: npm run build && npx tsx scripts/drawScreenshots.ts
 // It needs Chromium and ImageMagick.
 import { execFileSync } from 'node:child_process';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 
 import { chromium, expect, type BrowserContext } from '@playwright/test';
@@ -10,9 +9,9 @@ import { makeBackup } from '@/features/backup/backUp';
 import { fileHolding, unwatched } from '@testing/backup';
 import { removeScratchFolders } from '@testing/scratch';
 
-import { createServer } from '../bin/serve';
 import { App } from '../e2e/support/App';
 import { launchOptions, PHONE } from '../e2e/support/browser';
+import { serveBuild } from '../e2e/support/server';
 
 import { EXAMPLE_TODAY, exampleRecords } from './exampleRecords';
 
@@ -95,15 +94,11 @@ async function drawAll(app: App): Promise<void> {
 }
 
 async function main(): Promise<void> {
-  const server = createServer(join(ROOT, 'dist'));
-  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+  const server = await serveBuild();
   const browser = await chromium.launch(launchOptions);
   try {
     const context = await browser.newContext({ ...PHONE, deviceScaleFactor: 2 });
-    const app = new App(
-      await context.newPage(),
-      `http://127.0.0.1:${(server.address() as AddressInfo).port}/`,
-    );
+    const app = new App(await context.newPage(), server.address);
     await restoreExample(app);
     await drawAll(app);
   } finally {

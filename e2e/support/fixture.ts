@@ -1,10 +1,7 @@
-import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
-
 import { test as base, expect } from '@playwright/test';
 
-import { createServer } from '../../bin/serve';
 import { App } from './App';
+import { serveBuild } from './server';
 
 // The scripts that Playwright adds to every frame cannot run in the sandboxed document preview.
 const CAUSED_BY_PLAYWRIGHT = /Blocked script execution in 'about:srcdoc'/;
@@ -14,9 +11,8 @@ export const test = base.extend<{ app: App; anotherPhone: () => Promise<App> }, 
   address: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern.
     async ({}, use) => {
-      const server = createServer(join(__dirname, '../../dist'));
-      await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
-      await use(`http://127.0.0.1:${(server.address() as AddressInfo).port}/`);
+      const server = await serveBuild();
+      await use(server.address);
       server.close();
     },
     { scope: 'worker' },
